@@ -1,0 +1,94 @@
+export const STAGES = [
+  { value: 'ckd1', label: 'CKD stage 1' },
+  { value: 'ckd2', label: 'CKD stage 2' },
+  { value: 'ckd3', label: 'CKD stage 3' },
+  { value: 'ckd4', label: 'CKD stage 4' },
+  { value: 'ckd5', label: 'CKD stage 5' },
+  { value: 'dialysis', label: 'On dialysis' },
+  { value: 'awaitingTransplant', label: 'Waiting for a transplant' },
+  { value: 'postTransplant', label: 'After a transplant' },
+];
+
+export const SEXES = [
+  { value: 'female', label: 'Female' },
+  { value: 'male', label: 'Male' },
+  { value: 'other', label: 'Other' },
+];
+
+export const DIALYSIS_TYPES = [
+  { value: 'none', label: 'No dialysis' },
+  { value: 'hemo', label: 'Haemodialysis' },
+  { value: 'peritoneal', label: 'Peritoneal dialysis' },
+];
+
+export const PROFILE_LIMITS = {
+  displayName: 80,
+  hospital: 120,
+  department: 80,
+  title: 80,
+  bio: 2000,
+};
+export const APPLICATION_MESSAGE_LIMIT = 1000;
+
+const OLDEST_AGE = 120;
+const DAY_MS = 86_400_000;
+
+export function onDialysis(profile) {
+  return profile?.stage === 'dialysis' || ['hemo', 'peritoneal'].includes(profile?.dialysisType);
+}
+
+const isOneOf = (choices, value) => choices.some((choice) => choice.value === value);
+
+const withoutBlanks = (fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, sentence]) => sentence));
+
+function textProblem(text, limit, whenMissing) {
+  const length = (text ?? '').trim().length;
+  if (length === 0) return whenMissing;
+  return length > limit ? `Use at most ${limit} characters.` : undefined;
+}
+
+function birthYearProblem(birthYear, now) {
+  const thisYear = new Date(now).getFullYear();
+  const year = Number(birthYear);
+  if (Number.isInteger(year) && year >= thisYear - OLDEST_AGE && year <= thisYear) return undefined;
+  return 'Enter the year you were born, such as 1956.';
+}
+
+function transplantDateProblem({ transplantDate, birthYear }, now) {
+  if (!transplantDate) return undefined;
+  const midnight = new Date(`${transplantDate}T00:00:00Z`);
+  if (Number.isNaN(+midnight) || midnight.toISOString().slice(0, 10) !== transplantDate) {
+    return 'Enter a real date.';
+  }
+  // A day of slack, because it is already tomorrow in some time zones.
+  if (+midnight > +new Date(now) + DAY_MS) return 'The transplant date cannot be in the future.';
+  if (midnight.getUTCFullYear() < Number(birthYear)) return 'This is before you were born.';
+  return undefined;
+}
+
+export function validatePatientProfile(profile, now) {
+  const { displayName, birthYear, sex, stage, dialysisType, disclaimerAccepted } = profile;
+  return withoutBlanks({
+    displayName: textProblem(displayName, PROFILE_LIMITS.displayName, 'Enter your name.'),
+    birthYear: birthYearProblem(birthYear, now),
+    sex: !isOneOf(SEXES, sex) && 'Choose one.',
+    stage: !isOneOf(STAGES, stage) && 'Choose your stage.',
+    dialysisType: dialysisType && !isOneOf(DIALYSIS_TYPES, dialysisType) && 'Choose one.',
+    transplantDate: transplantDateProblem(profile, now),
+    disclaimerAccepted: disclaimerAccepted !== true && 'Please accept this to go on.',
+  });
+}
+
+export function validateDoctorProfile(profile) {
+  const check = (field, whenMissing) =>
+    textProblem(profile[field], PROFILE_LIMITS[field], whenMissing);
+  return withoutBlanks({
+    displayName: check('displayName', 'Enter your name.'),
+    hospital: check('hospital', 'Enter your hospital.'),
+    department: check('department', 'Enter your department.'),
+    title: check('title'),
+    bio: check('bio'),
+    licenseFileKey: !profile.licenseFileKey && 'Add a photo of your licence.',
+  });
+}
