@@ -1,0 +1,29 @@
+import { Conversion, FilePathTarget, Mp4OutputFormat, Output } from 'mediabunny';
+import { withVideo } from './probe.js';
+import { DAMAGED, VideoRefusal } from './refusal.js';
+
+// Copies the picture and sound into a new MP4 with its index first. Tags and every other track
+// are left behind, since phones write the filming location into both.
+export function remux(source, target) {
+  return withVideo(source, async (input) => {
+    const exactCount = async (track) => ({
+      maximumPacketCount: (await track.computePacketStats()).packetCount,
+    });
+    const conversion = await Conversion.init({
+      input,
+      output: new Output({
+        format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+        target: new FilePathTarget(target),
+      }),
+      tracks: 'primary',
+      video: exactCount,
+      audio: exactCount,
+      copy: { mode: 'forced' },
+      tags: {},
+      showWarnings: false,
+    });
+    if (!conversion.isValid || conversion.discardedTracks.length > 0)
+      throw new VideoRefusal(DAMAGED);
+    await conversion.execute();
+  });
+}

@@ -1,0 +1,31 @@
+import { stat } from 'node:fs/promises';
+import { convert, hasFfmpeg, pickCover } from './ffmpeg.js';
+import { fallsShort, probe } from './probe.js';
+import { CANNOT_CONVERT, DAMAGED, VideoRefusal } from './refusal.js';
+import { remux } from './remux.js';
+
+// Says whether an upload is usable, and whether to copy or convert its streams.
+export async function inspect({ source }) {
+  const { playable, heavy, ...facts } = await probe(source);
+  if (playable && !heavy) return { ...facts, method: 'copy' };
+  if (await hasFfmpeg()) return { ...facts, method: 'convert' };
+  if (playable) return { ...facts, method: 'copy' };
+  throw new VideoRefusal(CANNOT_CONVERT);
+}
+
+// Writes the file that is served, and its cover where there is an ffmpeg to decode a frame.
+export async function prepare({ source, target, coverTarget }, signal) {
+  const upload = await inspect({ source });
+  await (upload.method === 'copy' ? remux(source, target) : convert(source, target, signal));
+  const { playable, durationSeconds, width, height } = await probe(target);
+  if (!playable || fallsShort(durationSeconds, upload.durationSeconds)) {
+    throw new VideoRefusal(DAMAGED);
+  }
+  const coverSize = await pickCover(target, coverTarget, durationSeconds, signal).then(
+    () => sizeOf(coverTarget),
+    () => 0,
+  );
+  return { durationSeconds, width, height, size: await sizeOf(target), coverSize };
+}
+
+const sizeOf = async (path) => (await stat(path)).size;
