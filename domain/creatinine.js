@@ -1,0 +1,61 @@
+// A fixed limit would fire on every dialysis result and miss a failing graft, so creatinine is
+// judged against the patient's stage and earlier results: { date, standardValue, sign }, in µmol/L.
+import { onDialysis } from './accounts.js';
+import { labTest } from './labCatalog.js';
+import { crossedLimit } from './labLimits.js';
+import { formatNumber, roundTo } from './numbers.js';
+
+const DAY_MS = 86_400_000;
+const RECENT_DAYS = 7;
+const BASELINE_DAYS = 365;
+const CRITICAL_RISE = 2;
+const ADVISORY_RISE = 1.5;
+const ADVISORY_RISE_AFTER_TRANSPLANT = 1.2;
+const STAGES_EXPECTED_ABOVE_LIMIT = ['ckd5', 'awaitingTransplant'];
+
+const { critical: FIXED_LIMIT, defaultUnit: UNIT } = labTest('creatinine');
+
+function median(numbers) {
+  const sorted = [...numbers].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}
+
+/** The lower of the last 7 days' lowest result and the median of days 8 to 365, or null. */
+export function creatinineBaseline(date, earlier) {
+  const [recent, older] = [[], []];
+  for (const result of earlier) {
+    const age = (Date.parse(date) - Date.parse(result.date)) / DAY_MS;
+    // Zero can only be a slip, and every later result would be "twice" it.
+    if (result.sign || result.standardValue === 0 || age > BASELINE_DAYS) continue;
+    (age <= RECENT_DAYS ? recent : older).push(result.standardValue);
+  }
+  const candidates = older.length > 0 ? [...recent, median(older)] : recent;
+  return candidates.length > 0 ? Math.min(...candidates) : null;
+}
+
+function firstReachesLimit(result, previous, profile) {
+  if (STAGES_EXPECTED_ABOVE_LIMIT.includes(profile.stage)) return false;
+  return crossedLimit(result, FIXED_LIMIT) && !(previous && crossedLimit(previous, FIXED_LIMIT));
+}
+
+/** `{ level, detail }` or null. `earlier` holds the results before this one, oldest first. */
+export function assessCreatinine(result, earlier, profile) {
+  if (onDialysis(profile)) return null;
+  const baseline = creatinineBaseline(result.date, earlier);
+  const hasRisen = (times) =>
+    baseline !== null && crossedLimit(result, { atLeast: roundTo(times * baseline, 6) });
+  const rise = () => {
+    // Rounded down, so that 1.96 times never reads as the critical 2.
+    const times = Math.floor(roundTo((result.standardValue / baseline) * 10, 4)) / 10;
+    return `${times} times the baseline of ${formatNumber(baseline, 0)} ${UNIT}`;
+  };
+
+  if (hasRisen(CRITICAL_RISE)) return { level: 'critical', detail: rise() };
+  if (firstReachesLimit(result, earlier.at(-1), profile)) {
+    return { level: 'critical', detail: `newly at or above ${FIXED_LIMIT.atLeast} ${UNIT}` };
+  }
+  const advisoryRise =
+    profile.stage === 'postTransplant' ? ADVISORY_RISE_AFTER_TRANSPLANT : ADVISORY_RISE;
+  return hasRisen(advisoryRise) ? { level: 'advisory', detail: rise() } : null;
+}
