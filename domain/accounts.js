@@ -29,6 +29,7 @@ export const PROFILE_LIMITS = {
   bio: 2000,
 };
 export const APPLICATION_MESSAGE_LIMIT = 1000;
+export const VERIFY_REASON_LIMIT = 500;
 
 const OLDEST_AGE = 120;
 const DAY_MS = 86_400_000;

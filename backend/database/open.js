@@ -1,0 +1,32 @@
+import { EventEmitter } from 'node:events';
+import { join } from 'node:path';
+import { Migrator } from 'kysely';
+import { loadFolder } from '../loadFolder.js';
+import { StartError } from '../settings.js';
+import { openPostgres } from './postgres.js';
+import { openSqlite } from './sqlite.js';
+
+export const SQLITE_FILE = 'database.sqlite';
+const MIGRATIONS = new URL('./migrations/', import.meta.url);
+
+async function migrate(db) {
+  const provider = { getMigrations: async () => Object.fromEntries(await loadFolder(MIGRATIONS)) };
+  const migrator = new Migrator({ db, provider, allowUnorderedMigrations: true });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}
+
+export async function openDatabase({ databaseUrl, dataDir }, log) {
+  const events = new EventEmitter();
+  try {
+    const engine = databaseUrl?.startsWith('postgres')
+      ? await openPostgres(databaseUrl, { events, log, migrate })
+      : await openSqlite(databaseUrl ?? join(dataDir, SQLITE_FILE), { events, log, migrate });
+    return { ...engine, events };
+  } catch (error) {
+    if (!error.code && !/timeout|terminated/.test(error.message)) throw error;
+    const setting = databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+    const reason = error.message || error.code;
+    throw new StartError(`Cannot open the database (${reason}). Check ${setting}.`);
+  }
+}

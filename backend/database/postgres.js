@@ -1,0 +1,72 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { openEventRelay } from './postgresEvents.js';
+import { beginWrite, finishWrite } from './transaction.js';
+
+const POOL_SIZE = 16;
+const MOST_PREPARED_STATEMENTS = 500;
+const MOST_PREPARED_PARAMETERS = 30;
+
+// Counts and averages come back as numbers, as they do from SQLite.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const statementNames = new Map();
+
+/** Names its statements, so that PostgreSQL parses and plans each once per connection. */
+class PreparingClient extends pg.Client {
+  query(text, values) {
+    if (!values?.length || values.length > MOST_PREPARED_PARAMETERS)
+      return super.query(text, values);
+    if (!statementNames.has(text) && statementNames.size < MOST_PREPARED_STATEMENTS) {
+      statementNames.set(text, `s${statementNames.size}`);
+    }
+    return super.query({ name: statementNames.get(text), text, values });
+  }
+}
+
+export async function openPostgres(connectionString, context) {
+  const connection = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const pool = new pg.Pool({ ...connection, max: POOL_SIZE, Client: PreparingClient });
+  // A dropped connection fails its query and leaves the pool. Unheard, it would end the process.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  await context.migrate(db);
+  const relay = await openEventRelay(connection, db, context);
+
+  async function write(work) {
+    let effects;
+    const result = await db.transaction().execute(async (trx) => {
+      effects = beginWrite(trx, (key) =>
+        sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(trx),
+      );
+      const value = await work(trx);
+      await relay.sendWithCommit(trx, effects.events);
+      return value;
+    });
+    finishWrite(effects, context);
+    return result;
+  }
+
+  async function writeOne(work) {
+    const handle = db.withoutPlugins();
+    const effects = beginWrite(handle, () => {
+      throw new Error('A lock needs write(), not writeOne().');
+    });
+    const result = await work(handle);
+    relay.sendSoon(effects.events);
+    finishWrite(effects, context);
+    return result;
+  }
+
+  return {
+    shared: true,
+    db,
+    write,
+    writeOne,
+    async close() {
+      await relay.close();
+      await db.destroy();
+    },
+  };
+}

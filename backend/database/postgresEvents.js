@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import pg from 'pg';
+
+const CHANNEL = 'kidney_events';
+// NOTIFY takes under 8000 bytes. A transaction's pieces arrive together and in order.
+const PIECE_LENGTH = 7800;
+const GATHER_MS = 20;
+const RETRY_MS = 500;
+const PROBE_MS = 10_000;
+
+/** Carries events between server processes. Raises `gap` when some may have been missed. */
+export async function openEventRelay(connection, db, { events, log }) {
+  const self = randomUUID();
+  const unsent = [];
+  let sentCount = 0;
+  let sending = null;
+  let listener = null;
+  let closed = false;
+
+  async function send(executor, batch) {
+    if (batch.length === 0) return;
+    const encoded = Buffer.from(JSON.stringify(batch)).toString('base64');
+    const pieces = [];
+    for (let start = 0; start < encoded.length; start += PIECE_LENGTH) {
+      const end = start + PIECE_LENGTH;
+      const position = end < encoded.length ? 'more' : 'last';
+      // The count keeps pieces distinct: PostgreSQL drops a repeated payload.
+      pieces.push(`${self} ${sentCount++} ${position} ${encoded.slice(start, end)}`);
+    }
+    await sql`select pg_notify(${CHANNEL}, piece) from unnest(${pieces}::text[]) piece`.execute(
+      executor,
+    );
+  }
+
+  async function sendGathered() {
+    while (unsent.length > 0) {
+      await sleep(GATHER_MS);
+      await send(db, unsent.splice(0)).catch((err) => log.error({ err }));
+    }
+    sending = null;
+  }
+
+  async function listen() {
+    const client = new pg.Client({ ...connection, query_timeout: PROBE_MS });
+    let encoded = '';
+    client.on('error', () => client.end());
+    client.on('notification', ({ payload }) => {
+      const [sender, , position, piece] = payload.split(' ');
+      if (sender === self) return;
+      encoded += piece;
+      if (position === 'more') return;
+      const batch = JSON.parse(Buffer.from(encoded, 'base64'));
+      encoded = '';
+      for (const [name, data] of batch) events.emit(name, data);
+    });
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    // A connection that died silently looks just like a quiet one, so ask it now and then.
+    const probe = setInterval(() => client.query('select 1').catch(() => client.end()), PROBE_MS);
+    client.once('end', () => {
+      clearInterval(probe);
+      recover();
+    });
+    listener = client;
+    if (closed) await client.end();
+  }
+
+  async function recover() {
+    if (!closed) log.warn('Lost the connection to PostgreSQL. Reconnecting.');
+    while (!closed) {
+      try {
+        await listen();
+        events.emit('gap');
+        return;
+      } catch {
+        await sleep(RETRY_MS);
+      }
+    }
+  }
+
+  await listen();
+  return {
+    sendWithCommit: send,
+    /** NOTIFY makes commits queue for one lock, so single statements share a later one. */
+    sendSoon(batch) {
+      if (batch.length === 0) return;
+      unsent.push(...batch);
+      sending ??= sendGathered();
+    },
+    async close() {
+      closed = true;
+      await sending;
+      await listener.end();
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import { conflict, invalid } from '../http/errors.js';
+import { isStorable } from '../http/schemas.js';
+
+export const nowIso = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString();
+
+const badCursor = () => invalid({ cursor: 'This page marker is not valid.' });
+const isKeyValue = (value) =>
+  Number.isFinite(value) || (typeof value === 'string' && isStorable(value));
+
+function readCursor(cursor, length) {
+  let values;
+  try {
+    values = JSON.parse(Buffer.from(cursor, 'base64url'));
+  } catch {
+    throw badCursor();
+  }
+  if (!Array.isArray(values) || values.length !== length || !values.every(isKeyValue)) {
+    throw badCursor();
+  }
+  return values;
+}
+
+/** Keyset pagination. `keys` are selected, never null, and end with a unique column. */
+export async function paginate(query, { limit, cursor }, keys, direction = 'desc') {
+  let ordered = keys.reduce((sorted, key) => sorted.orderBy(key, direction), query);
+  if (cursor) {
+    const columns = sql`(${sql.join(keys.map((key) => sql.ref(key)))})`;
+    const last = sql`(${sql.join(readCursor(cursor, keys.length))})`;
+    ordered = ordered.where(columns, direction === 'desc' ? '<' : '>', last);
+  }
+  const rows = await ordered
+    .limit(sql.lit(limit + 1))
+    .execute()
+    .catch((error) => {
+      // Class 22 is PostgreSQL refusing a value that does not fit the column's type.
+      throw cursor && error.code?.startsWith('22') ? badCursor() : error;
+    });
+  if (rows.length <= limit) return { items: rows, nextCursor: null };
+  const values = keys.map((key) => rows[limit - 1][key.split('.').at(-1)]);
+  const nextCursor = Buffer.from(JSON.stringify(values)).toString('base64url');
+  return { items: rows.slice(0, limit), nextCursor };
+}
+
+/** Inserts a row whose id the client may have made. A repeat gives back the stored row. */
+export async function insertOnce(trx, table, row, ownerColumn) {
+  const { numInsertedOrUpdatedRows } = await trx
+    .insertInto(table)
+    .values(row)
+    .onConflict((clash) => clash.column('id').doNothing())
+    .executeTakeFirst();
+  if (numInsertedOrUpdatedRows > 0) return { created: true, row };
+  const stored = await trx
+    .selectFrom(table)
+    .selectAll()
+    .where('id', '=', row.id)
+    .executeTakeFirst();
+  if (stored?.[ownerColumn] !== row[ownerColumn]) throw conflict('This id is already in use.');
+  return { created: false, row: stored };
+}
+
+/** A condition: every word of `search` is in one of the columns, in any case or script. */
+export function containsWords(columns, search) {
+  const words = search.toLowerCase().split(/\s+/).slice(0, 10);
+  const tests = words.map((word) => {
+    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
+    const likes = columns.map((name) => sql`lower(${sql.ref(name)}) like ${pattern} escape '!'`);
+    return sql`(${sql.join(likes, sql` or `)})`;
+  });
+  return sql`(${sql.join(tests, sql` and `)})`;
+}
+
+/** Splits a long list, so that no statement passes an engine's limit on parameters. */
+export function inChunks(items, size = 1000) {
+  const count = Math.ceil(items.length / size);
+  return Array.from({ length: count }, (_, index) => items.slice(index * size, (index + 1) * size));
+}

@@ -1,0 +1,38 @@
+const open = new WeakMap();
+
+/** Engines call this to give a write its list of things to do once it has committed. */
+export function beginWrite(trx, takeLock) {
+  const effects = { events: [], callbacks: [], takeLock };
+  open.set(trx, effects);
+  return effects;
+}
+
+/** The write is saved by now, so a failing listener must not make it look lost. */
+export function finishWrite(effects, { events, log }) {
+  const steps = effects.events.map(
+    ([name, data]) =>
+      () =>
+        events.emit(name, data),
+  );
+  for (const step of [...steps, ...effects.callbacks]) {
+    (async () => step())().catch((err) => log.error({ err }));
+  }
+}
+
+function effectsOf(trx) {
+  if (!open.has(trx)) throw new Error('This needs the handle that write() passes in.');
+  return open.get(trx);
+}
+
+/** Makes other writes that lock `key` wait for this one. Lock a doctor before a patient. */
+export const lock = (trx, key) => effectsOf(trx).takeLock(key);
+
+/** Raises an event on `database.events` in every server process, after the commit. */
+export function emit(trx, name, data) {
+  effectsOf(trx).events.push([name, data]);
+}
+
+/** Runs in this process, after the commit. The reply does not wait for it. */
+export function afterCommit(trx, callback) {
+  effectsOf(trx).callbacks.push(callback);
+}

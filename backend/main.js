@@ -1,0 +1,4 @@
+import { runCommand, serve } from './serve.js';
+import { readSettings } from './settings.js';
+
+await runCommand(() => serve(readSettings(process.env)));

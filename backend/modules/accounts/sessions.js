@@ -1,0 +1,96 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { inChunks, nowIso } from '../../database/queries.js';
+import { emit } from '../../database/transaction.js';
+
+const DAY_MS = 86_400_000;
+const LIFETIME_MS = 30 * DAY_MS;
+
+const hashOf = (token) => createHash('sha256').update(token).digest('base64url');
+
+/** Ends one session, or without `sessionId` all of the user's, and closes their sockets. */
+export async function endSessions(trx, userId, sessionId) {
+  await trx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .$if(Boolean(sessionId), (query) => query.where('id', '=', sessionId))
+    .execute();
+  emit(trx, 'signedOut', { userId, sessionId });
+}
+
+export async function startSession(trx, userId) {
+  const token = randomBytes(32).toString('base64url');
+  await trx
+    .insertInto('sessions')
+    .values({ id: randomUUID(), tokenHash: hashOf(token), userId, expiresAt: nowIso(LIFETIME_MS) })
+    .execute();
+  return token;
+}
+
+export function createSessions(app) {
+  const moderators = new Set(app.settings.moderators);
+
+  // Compiled once, because it runs before every request.
+  const lookUpBy = (column) =>
+    app.db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('patientProfiles as patient', 'patient.userId', 'users.id')
+      .leftJoin('doctorProfiles as doctor', 'doctor.userId', 'users.id')
+      .select([
+        'sessions.id as sessionId',
+        'expiresAt',
+        'users.id',
+        'displayName',
+        'email',
+        'phone',
+      ])
+      .select(['stage', 'adviserDoctorId', 'verifyState'])
+      .where(column, '=', '')
+      .where('deletedAt', 'is', null)
+      .compile();
+  const byTokenHash = lookUpBy('tokenHash');
+  const bySessionId = lookUpBy('sessions.id');
+
+  function roleOf(row) {
+    if (moderators.has(row.email ?? row.phone)) return 'moderator';
+    if (row.stage) return 'patient';
+    return row.verifyState === 'verified' ? 'doctor' : 'newcomer';
+  }
+
+  // Failing to extend a session is no reason to refuse a read.
+  const extend = (sessionId) =>
+    app
+      .writeOne((trx) =>
+        trx
+          .updateTable('sessions')
+          .set({ expiresAt: nowIso(LIFETIME_MS) })
+          .where('id', '=', sessionId)
+          .execute(),
+      )
+      .catch((err) => app.log.error({ err }));
+
+  async function find(query, value) {
+    const [row] = (await app.db.executeQuery({ ...query, parameters: [value] })).rows;
+    const leftMs = row ? Date.parse(row.expiresAt) - Date.now() : 0;
+    if (leftMs <= 0) return null;
+    if (leftMs < LIFETIME_MS - DAY_MS) await extend(row.sessionId);
+    const { id, sessionId, displayName, adviserDoctorId } = row;
+    return { id, sessionId, displayName, role: roleOf(row), adviserId: adviserDoctorId };
+  }
+
+  return {
+    byToken: (token) => find(byTokenHash, hashOf(token)),
+    byId: (sessionId) => find(bySessionId, sessionId),
+    async stillCurrent(sessionIds) {
+      const current = new Set();
+      const unexpired = app.db
+        .selectFrom('sessions')
+        .select('id')
+        .where('expiresAt', '>', nowIso());
+      for (const chunk of inChunks(sessionIds)) {
+        for (const { id } of await unexpired.where('id', 'in', chunk).execute()) current.add(id);
+      }
+      return current;
+    },
+  };
+}

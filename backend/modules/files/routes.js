@@ -1,0 +1,75 @@
+import { rm } from 'node:fs/promises';
+import staticFiles from '@fastify/static';
+import { fileTypeFromFile } from 'file-type';
+import { z } from 'zod';
+import { invalid, notFound } from '../../http/errors.js';
+import { attachment, id } from '../../http/schemas.js';
+import { DOCUMENT_TYPES } from './attachments.js';
+import { issueTicket, userOfTicket } from './tickets.js';
+
+const LARGEST_FILE_BYTES = 10 * 2 ** 20;
+const params = z.object({ key: id });
+const uploaded = attachment.extend({ size: z.number() });
+const ticket = z.object({ ticket: z.string(), expiresAt: z.string() });
+
+const headerSafe = (name) => encodeURIComponent(name).replace(/['()*]/g, '_');
+
+export default async function files(app) {
+  await app.register(staticFiles, { serve: false, cacheControl: false, contentType: false });
+
+  async function readableFile({ user, params: { key } }) {
+    const file = await app.db
+      .selectFrom('files')
+      .selectAll()
+      .where('key', '=', key)
+      .executeTakeFirst();
+    if (!file || !(await app.media.mayRead(user, file))) throw notFound();
+    return file;
+  }
+
+  app.post(
+    '/files',
+    { schema: { consumes: ['multipart/form-data'], response: { 201: uploaded } } },
+    async (request, reply) => {
+      const { path, name } = await app.media.receive(request, LARGEST_FILE_BYTES);
+      try {
+        // file-type throws on some cut-off files, which are no more use than unknown ones.
+        const mimeType = (await fileTypeFromFile(path).catch(() => null))?.mime;
+        if (!DOCUMENT_TYPES.includes(mimeType)) {
+          throw invalid({ file: 'Choose a photo (JPEG, PNG or WebP) or a PDF.' });
+        }
+        reply.code(201);
+        return await app.media.keep({ path, name, mimeType, ownerId: request.user.id });
+      } finally {
+        await rm(path, { force: true });
+      }
+    },
+  );
+
+  app.post(
+    '/files/:key/ticket',
+    { schema: { params, response: { 200: ticket } } },
+    async (request) => issueTicket(app, request.user.sessionId, (await readableFile(request)).key),
+  );
+
+  app.get(
+    '/files/:key',
+    {
+      config: { authenticate: ({ query, params }) => userOfTicket(app, query.ticket, params.key) },
+      schema: { params, querystring: z.object({ ticket: z.string().optional() }) },
+      // The app's content policy would stop a browser's PDF viewer.
+      helmet: { contentSecurityPolicy: false },
+    },
+    async (request, reply) => {
+      const file = await readableFile(request);
+      reply.headers({
+        'content-type': file.mimeType,
+        'content-disposition': `inline; filename*=UTF-8''${headerSafe(file.name)}`,
+        // Asking again each time is what lets access end at once.
+        'cache-control':
+          request.user.role === 'patient' ? 'private, no-cache' : 'private, no-store',
+      });
+      return reply.sendFile(file.key, app.media.folder, { highWaterMark: 512 * 1024 });
+    },
+  );
+}

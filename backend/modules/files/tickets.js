@@ -1,0 +1,20 @@
+import { isSameHash } from '../../services/keyedHash.js';
+
+const LIFETIME_MS = 3_600_000;
+const TICKET = /^([0-9a-f-]{36})\.(\d{13})\.([\w-]+)$/;
+
+/** For players and image tags, which cannot send a header. It names one file and one session. */
+export function issueTicket(app, sessionId, fileKey, expiresAt = Date.now() + LIFETIME_MS) {
+  const signature = app.keyedHash('ticket', sessionId, expiresAt, fileKey);
+  return {
+    ticket: `${sessionId}.${expiresAt}.${signature}`,
+    expiresAt: new Date(expiresAt).toISOString(),
+  };
+}
+
+export function userOfTicket(app, ticket, fileKey) {
+  const [, sessionId, expiresAt, signature] = TICKET.exec(ticket) ?? [];
+  if (!signature || Number(expiresAt) < Date.now()) return null;
+  const genuine = isSameHash(signature, app.keyedHash('ticket', sessionId, expiresAt, fileKey));
+  return genuine ? app.sessions.byId(sessionId) : null;
+}

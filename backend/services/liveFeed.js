@@ -1,0 +1,93 @@
+import websocket from '@fastify/websocket';
+import { emit } from '../database/transaction.js';
+import { CLOSE, serveSocket } from './liveSocket.js';
+import { createPresence } from './presence.js';
+
+const HEARTBEAT_MS = 20_000;
+const LARGEST_FRAME_BYTES = 64 * 1024;
+const LARGEST_BACKLOG_BYTES = 4 * 1024 * 1024;
+const SOCKETS_PER_USER = 5000;
+
+/** Sends a frame to these users' sockets once the write has committed. Null ids are skipped. */
+export function publish(trx, userIds, frame) {
+  const recipients = [...new Set(userIds)].filter(Boolean);
+  if (recipients.length > 0) emit(trx, 'frame', { recipients, frame });
+}
+
+export async function startLiveFeed(app) {
+  const socketsByUser = new Map();
+  const handlers = new Map();
+  const presence = createPresence(app, socketsByUser, 2.5 * HEARTBEAT_MS);
+  const socketsOf = (userId) => socketsByUser.get(userId) ?? [];
+
+  function leave(socket, userId) {
+    const sockets = socketsByUser.get(userId);
+    if (!sockets?.delete(socket) || sockets.size > 0) return;
+    socketsByUser.delete(userId);
+    presence.update([userId]);
+  }
+
+  async function join(socket, user) {
+    const sockets = socketsByUser.get(user.id) ?? new Set();
+    if (sockets.size >= SOCKETS_PER_USER) sockets.values().next().value.terminate();
+    socket.sessionId = user.sessionId;
+    socketsByUser.set(user.id, sockets.add(socket));
+    socket.on('close', () => leave(socket, user.id));
+    await presence.update([user.id]);
+  }
+
+  await app.register(websocket, {
+    options: { maxPayload: LARGEST_FRAME_BYTES },
+    // ws has already closed the socket with the fitting code.
+    errorHandler: () => {},
+    preClose: () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
+  });
+  const { clients } = app.websocketServer;
+  app.get('/ws', { websocket: true, config: { public: true, rateLimit: false } }, (socket) => {
+    socket.on('pong', () => (socket.awaitingPong = false));
+    serveSocket(app, socket, { handlers, join });
+  });
+
+  app.database.events
+    .on('frame', ({ recipients, frame }) => {
+      let json;
+      for (const socket of recipients.flatMap((userId) => [...socketsOf(userId)])) {
+        if (socket.bufferedAmount > LARGEST_BACKLOG_BYTES) socket.terminate();
+        else socket.send((json ??= JSON.stringify(frame)));
+      }
+    })
+    .on('signedOut', ({ userId, sessionId }) => {
+      for (const socket of socketsOf(userId)) {
+        if (!sessionId || socket.sessionId === sessionId) socket.close(CLOSE.signedOut);
+      }
+    })
+    // Reconnecting makes each client prove its session again and refetch what it missed.
+    .on('gap', () => clients.forEach((socket) => socket.close(CLOSE.reconnect)));
+
+  async function heartbeat() {
+    for (const socket of clients) {
+      if (socket.awaitingPong) socket.terminate();
+      else socket.ping();
+      socket.awaitingPong = true;
+    }
+    presence.update([...socketsByUser.keys()]);
+    const signedIn = [...clients].filter((socket) => socket.sessionId);
+    const current = await app.sessions.stillCurrent(signedIn.map((socket) => socket.sessionId));
+    for (const socket of signedIn)
+      if (!current.has(socket.sessionId)) socket.close(CLOSE.signedOut);
+  }
+
+  const timer = setInterval(() => heartbeat().catch((err) => app.log.error({ err })), HEARTBEAT_MS);
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    const userIds = [...socketsByUser.keys()];
+    socketsByUser.clear();
+    await presence.update(userIds);
+  });
+
+  return {
+    heartbeat,
+    isConnected: presence.isConnected,
+    onFrame: (type, schema, handle) => handlers.set(type, { schema, handle }),
+  };
+}
