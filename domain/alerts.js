@@ -50,8 +50,7 @@ export function acknowledgement(alert, { role, hasAdviser }, at) {
   };
 }
 
-/** Most urgent first. An open alert's place is its index here. */
-export const URGENCIES = ['emergency', 'critical', 'haemodialysis', 'past', 'withdrawn'];
+const URGENCIES = ['withdrawn', 'past', 'haemodialysis', 'critical', 'emergency'];
 
 export function urgencyOf(alert) {
   if (alert.valueCorrected || alert.sourceDeleted) return 'withdrawn';
@@ -60,9 +59,11 @@ export function urgencyOf(alert) {
   return alert.routineHaemodialysis ? 'haemodialysis' : 'critical';
 }
 
-/** Lists sort by this, lowest first, and then by newest. */
-export const rankOf = (alert) =>
-  alert.state === 'open' ? URGENCIES.indexOf(urgencyOf(alert)) : URGENCIES.length;
+/** Lists sort by this, highest first, and then by newest. An acknowledged alert has 0. */
+export const priorityOf = (alert) =>
+  alert.state === 'open' ? URGENCIES.indexOf(urgencyOf(alert)) + 1 : 0;
+
+export const urgencyAt = (priority) => URGENCIES[priority - 1] ?? null;
 
 export const needsEmergencyCare = (alert) => urgencyOf(alert) === 'emergency';
 

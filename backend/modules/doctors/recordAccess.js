@@ -13,3 +13,7 @@ export async function resolvePatientId(db, user, patientId) {
   if (await maySeeRecord(db, user, patientId ?? user.id)) return patientId ?? user.id;
   throw forbidden('You do not have access to this patient’s record.');
 }
+
+/** The same rule as a subquery, for a doctor's lists that span patients. */
+export const advisedPatientIds = (db, doctor) =>
+  db.selectFrom('patientProfiles').select('userId').where('adviserDoctorId', '=', doctor.id);

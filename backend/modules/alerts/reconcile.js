@@ -1,0 +1,102 @@
+// await reconcileAlerts(app, trx, patientId, findings)
+//
+// Call it once inside the `app.write` that saves, edits or deletes values, with a finding for each
+// value that was touched or re-checked, critical or not. It creates, corrects, reopens or marks
+// alerts, and sends the patient and the adviser at most one notification each. A repeat does
+// nothing. It takes the patient's lock, and runs no query when every finding is new and ordinary.
+//
+//   sourceType            'vital' or 'lab'
+//   sourceId              the reading's or lab item's id, which must survive an edit
+//   tag                   the vital type or lab code
+//   critical              boolean
+//   valueText             '190/100 mmHg'; a different text counts as a changed value
+//   summary               'Blood pressure 190/100 mmHg'
+//   measuredAt            an ISO instant, or a report's YYYY-MM-DD
+//   emergency?            adds "Go to emergency care now"
+//   routineHaemodialysis? sorts below the doctor's other open alerts
+//   isNew?                the value was inserted by this write, so it has no alert to look up
+//   deleted?              needs only sourceType and sourceId beside it
+import { randomUUID } from 'node:crypto';
+import { alertChange, priorityOf } from '../../../domain/alerts.js';
+import { inChunks } from '../../database/queries.js';
+import { lock } from '../../database/transaction.js';
+import { findPatient } from '../accounts/queries.js';
+import { announceAlerts, publishAlertChange } from './announce.js';
+import { scheduleMessages } from './escalation.js';
+import { raisedColumns } from './raisedColumns.js';
+
+const sourceKey = ({ sourceType, sourceId }) => `${sourceType} ${sourceId}`;
+
+/** A source's alerts, with the one that an edit acts on first. */
+async function alertsBySource(trx, patientId, findings) {
+  const bySource = new Map(findings.map((finding) => [sourceKey(finding), []]));
+  const ids = findings.filter((finding) => !finding.isNew).map((finding) => finding.sourceId);
+  for (const chunk of inChunks(ids)) {
+    const rows = await trx
+      .selectFrom('alerts')
+      .selectAll()
+      .where('patientId', '=', patientId)
+      .where('sourceId', 'in', chunk)
+      .orderBy('sourceDeleted')
+      .orderBy('valueCorrected')
+      .orderBy('raisedAt', 'desc')
+      .execute();
+    for (const row of rows) bySource.get(sourceKey(row))?.push(row);
+  }
+  return bySource;
+}
+
+function plan(finding, alerts) {
+  const affected = finding.deleted ? alerts : [alerts[0]];
+  return affected
+    .map((alert) => ({ alert, finding, change: alertChange(alert, finding) }))
+    .filter(({ change }) => change);
+}
+
+function applyChange({ alert, finding, change }, raising) {
+  const { sourceType, sourceId, summary, valueText, routineHaemodialysis } = finding;
+  const columns = {
+    create: () => ({
+      id: randomUUID(),
+      patientId: raising.patient.id,
+      sourceType,
+      sourceId,
+      createdAt: raising.now.toISOString(),
+      ...raisedColumns(finding, raising),
+    }),
+    reopen: () => raisedColumns(finding, raising),
+    reword: () => ({ summary, routineHaemodialysis: Number(Boolean(routineHaemodialysis)) }),
+    correct: () => ({ valueCorrected: 1, correctedValue: valueText }),
+    markDeleted: () => ({ sourceDeleted: 1 }),
+  }[change]();
+  const row = { ...alert, ...columns };
+  return { change, row: { ...row, priority: priorityOf(row) } };
+}
+
+export async function reconcileAlerts(app, trx, patientId, allFindings) {
+  const findings = allFindings.filter((finding) => finding.critical || !finding.isNew);
+  if (findings.length === 0) return;
+  await lock(trx, patientId);
+  const bySource = await alertsBySource(trx, patientId, findings);
+  const steps = findings.flatMap((finding) => plan(finding, bySource.get(sourceKey(finding))));
+  if (steps.length === 0) return;
+
+  const patient = await findPatient(trx, patientId);
+  const raising = { patient, now: new Date(), batchId: randomUUID() };
+  const results = steps.map((step) => applyChange(step, raising));
+  const rowsOf = (...changes) =>
+    results.filter(({ change }) => changes.includes(change)).map(({ row }) => row);
+  for (const { id, ...columns } of rowsOf('reopen', 'reword', 'correct', 'markDeleted')) {
+    await trx.updateTable('alerts').set(columns).where('id', '=', id).execute();
+  }
+  for (const rows of inChunks(rowsOf('create'))) {
+    await trx.insertInto('alerts').values(rows).execute();
+  }
+
+  const raised = rowsOf('create', 'reopen');
+  if (raised.length === 0) return publishAlertChange(trx, patientId, patient.adviserDoctorId);
+  await announceAlerts(trx, patient, raised);
+  if (patient.adviserDoctorId && raised.some((alert) => !alert.pastResult)) {
+    await scheduleMessages(app, trx, raising);
+  }
+}
