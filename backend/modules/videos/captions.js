@@ -1,5 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 import { parseSync, parseTimestamps, RE_TIMESTAMP } from 'subtitle';
+import { invalid } from '../../http/errors.js';
 
 export const MAX_CAPTION_BYTES = 1024 * 1024;
 const MAX_CUES = 10_000;
@@ -13,20 +14,11 @@ const MARKUP =
   /<\/?(?:[biusvc]|em|strong|font|span|lang|ruby|rt)(?:[.\s][^<>]*)?>|<[\d:]+\.\d{3}>|\{\\[^{}]*\}|\{\/?[biu]\}/gi;
 const TIMES_EXAMPLE = 'Write times like 00:01:05,000 --> 00:01:08,500.';
 
-export class CaptionError extends Error {
-  statusCode = 400;
-  code = 'badCaptions';
-
-  constructor(problem, line) {
-    super(line ? `Line ${line}: ${problem}` : problem);
-    this.line = line;
-    this.fields = { file: this.message };
-  }
-}
+const refusal = (problem, line) => invalid({ file: line ? `Line ${line}: ${problem}` : problem });
 
 // Turns an SRT or WebVTT file into [{start, end, text}]: seconds, plain text, in order of time.
 export function readCaptions(bytes) {
-  if (bytes.length > MAX_CAPTION_BYTES) throw new CaptionError('A caption file can be up to 1 MB.');
+  if (bytes.length > MAX_CAPTION_BYTES) throw refusal('A caption file can be up to 1 MB.');
   const cues = parseSync(checkedCueLines(decodeLines(bytes)).join('\n'))
     .map(({ data }) => ({
       start: data.start / 1000,
@@ -35,8 +27,8 @@ export function readCaptions(bytes) {
     }))
     .filter((cue) => cue.text);
   if (cues.length === 0)
-    throw new CaptionError('This file holds no captions. Choose an SRT or WebVTT file.');
-  if (cues.length > MAX_CUES) throw new CaptionError('A video can have up to 10,000 captions.');
+    throw refusal('This file holds no captions. Choose an SRT or WebVTT file.');
+  if (cues.length > MAX_CUES) throw refusal('A video can have up to 10,000 captions.');
   return cues.sort((a, b) => a.start - b.start);
 }
 
@@ -47,7 +39,7 @@ function decodeLines(bytes) {
   const lines = new TextDecoder(encoding).decode(bytes).split(/\r{0,2}\n|\r/);
   const unreadable = lines.findIndex((line) => line.includes('\uFFFD') || line.includes('\0'));
   if (unreadable >= 0) {
-    throw new CaptionError(
+    throw refusal(
       'this is not Unicode text. Save the file as UTF-8 and choose it again.',
       unreadable + 1,
     );
@@ -66,7 +58,7 @@ function checkedCueLines(lines) {
     const startsBlock = !lines[index - 1];
     if (!line) return;
     if (line.length > MAX_LINE_LENGTH)
-      throw new CaptionError('this line is too long for a caption.', index + 1);
+      throw refusal('this line is too long for a caption.', index + 1);
     if (startsBlock) inSideBlock = isVtt && VTT_SIDE_BLOCK.test(line);
     if (MEANT_AS_TIMES.test(line)) {
       kept.push(...(kept.length ? [''] : []), checkedTimes(line, index + 1));
@@ -75,7 +67,7 @@ function checkedCueLines(lines) {
     } else if (!inSideBlock && !namesNextCue(lines, index, isVtt)) {
       if (kept.length === 0 || (startsBlock && !awaitsText && NUMBER.test(line))) {
         const faulty = NUMBER.test(line) && lines[index + 1] ? index + 2 : index + 1;
-        throw new CaptionError(`the caption's times are missing. ${TIMES_EXAMPLE}`, faulty);
+        throw refusal(`the caption's times are missing. ${TIMES_EXAMPLE}`, faulty);
       }
       // Indented, or the parser drops a caption that begins with the word NOTE.
       kept.push(` ${line}`);
@@ -98,13 +90,10 @@ function checkedTimes(line, number) {
     .replace(/ ?--> ?/, ' --> ')
     .replace(/(:\d\d?[,.])(\d\d?)\b/g, (_, head, fraction) => head + fraction.padEnd(3, '0'));
   if (!RE_TIMESTAMP.test(times) || /:[6-9]\d[:,.]/.test(times)) {
-    throw new CaptionError(
-      `"${line.slice(0, 60)}" is not a pair of times. ${TIMES_EXAMPLE}`,
-      number,
-    );
+    throw refusal(`"${line.slice(0, 60)}" is not a pair of times. ${TIMES_EXAMPLE}`, number);
   }
   const { start, end } = parseTimestamps(times);
-  if (end < start) throw new CaptionError('this caption ends before it starts.', number);
+  if (end < start) throw refusal('this caption ends before it starts.', number);
   return times;
 }
 

@@ -1,5 +1,5 @@
 // Runs one step in a process of its own; see runStep.js.
-import { setPriority } from 'node:os';
+import { constants, setPriority } from 'node:os';
 import { VideoRefusal } from './refusal.js';
 import { inspect, prepare } from './steps.js';
 
@@ -8,13 +8,15 @@ const [name, paths] = process.argv.slice(2);
 
 // The channel also closes when the server is killed, so ffmpeg never outlives it.
 const stop = new AbortController();
-process.on('disconnect', () => {
+function leave() {
   stop.abort();
   process.exit();
-});
+}
+process.on('disconnect', leave).on('SIGTERM', leave);
+if (!process.connected) leave();
 
 // ffmpeg inherits this. Inspection is brief and a doctor is waiting for it.
-if (name === 'prepare') setPriority(19);
+if (name === 'prepare') setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 
 try {
   process.send({ result: await steps[name](JSON.parse(paths), stop.signal) });

@@ -1,4 +1,4 @@
-import { stat } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import { convert, hasFfmpeg, pickCover } from './ffmpeg.js';
 import { fallsShort, probe } from './probe.js';
 import { CANNOT_CONVERT, DAMAGED, VideoRefusal } from './refusal.js';
@@ -21,11 +21,9 @@ export async function prepare({ source, target, coverTarget }, signal) {
   if (!playable || fallsShort(durationSeconds, upload.durationSeconds)) {
     throw new VideoRefusal(DAMAGED);
   }
-  const coverSize = await pickCover(target, coverTarget, durationSeconds, signal).then(
-    () => sizeOf(coverTarget),
-    () => 0,
+  const hasCover = await pickCover(target, coverTarget, durationSeconds, signal).then(
+    () => existsSync(coverTarget),
+    () => false,
   );
-  return { durationSeconds, width, height, size: await sizeOf(target), coverSize };
+  return { durationSeconds, width, height, hasCover };
 }
-
-const sizeOf = async (path) => (await stat(path)).size;
