@@ -10,7 +10,7 @@ const output = join(root, 'web');
 execSync('npx expo export --platform web --output-dir ../web', {
   cwd: join(root, 'frontend'),
   stdio: 'inherit',
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', WEB_BASE_URL: '/app' },
 });
 
 // Compressed once here, so that serving the app costs the server nothing.

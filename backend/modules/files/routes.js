@@ -2,12 +2,12 @@ import { rm } from 'node:fs/promises';
 import staticFiles from '@fastify/static';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
+import { MAX_FILE_BYTES } from '../../../domain/files.js';
 import { invalid, notFound } from '../../http/errors.js';
 import { attachment, id } from '../../http/schemas.js';
 import { DOCUMENT_TYPES } from './attachments.js';
 import { issueTicket, userOfTicket } from './tickets.js';
 
-const LARGEST_FILE_BYTES = 10 * 2 ** 20;
 const params = z.object({ key: id });
 const uploaded = attachment.extend({ size: z.number() });
 const ticket = z.object({ ticket: z.string(), expiresAt: z.string() });
@@ -31,7 +31,7 @@ export default async function files(app) {
     '/files',
     { schema: { consumes: ['multipart/form-data'], response: { 201: uploaded } } },
     async (request, reply) => {
-      const { path, name } = await app.media.receive(request, LARGEST_FILE_BYTES);
+      const { path, name } = await app.media.receive(request, MAX_FILE_BYTES);
       try {
         // file-type throws on some cut-off files, which are no more use than unknown ones.
         const mimeType = (await fileTypeFromFile(path).catch(() => null))?.mime;

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+
+const useQuestion = create(() => ({ question: null }));
+
+// Resolves to true or false. Takes { title, message, confirmLabel, cancelLabel?, danger? }.
+export const confirm = (question) =>
+  new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
+
+export function ConfirmDialog() {
+  const { question } = useQuestion();
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, resolve } = question;
+  function answer(confirmed) {
+    useQuestion.setState({ question: null });
+    resolve(confirmed);
+  }
+  return (
+    <Dialog title={title} onClose={() => answer(false)}>
+      {Boolean(message) && <Text>{message}</Text>}
+      <Button
+        variant={danger ? 'danger' : 'filled'}
+        label={confirmLabel}
+        onPress={() => answer(true)}
+      />
+      <Button variant="outlined" label={cancelLabel} onPress={() => answer(false)} />
+    </Dialog>
+  );
+}

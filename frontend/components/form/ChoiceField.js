@@ -1,0 +1,16 @@
+import { useController } from 'react-hook-form';
+import { Chips } from '../Chips';
+import { Field } from './Field';
+
+export function ChoiceField({ form, name, label, hint, options, onChange }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  function choose(value) {
+    field.onChange(value);
+    onChange?.(value);
+  }
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <Chips label={label} options={options} value={field.value} onChange={choose} />
+    </Field>
+  );
+}

@@ -1,0 +1,46 @@
+import { ActionButton } from '../../../components/ActionButton';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { useGo } from '../../../navigation/useGo';
+import { signOut } from '../../../services/accounts';
+import { useOutboxStore } from '../../../services/outbox';
+import { useUser } from '../../../services/session';
+
+function signOutQuestion({ role, patientProfile }, unsent) {
+  const title = 'Sign out?';
+  if (unsent > 0) {
+    const entries = unsent === 1 ? '1 entry has' : `${unsent} entries have`;
+    const message = `${entries} not been sent, so your doctor cannot see this. It stays on this device until you sign in here again. Reminders will stop.`;
+    return { title, message, danger: true };
+  }
+  if (patientProfile)
+    return { title, message: 'Alerts and dose reminders will stop on this device.' };
+  return role === 'doctor' ? { title, message: 'Alerts will stop on this device.' } : { title };
+}
+
+export function AccountActions() {
+  const go = useGo();
+  const user = useUser();
+  const unsent = useOutboxStore(
+    ({ entries }) => entries.filter(({ state }) => state !== 'sent').length,
+  );
+  return (
+    <>
+      <Card>
+        <ListRow icon="policy" title="Disclaimer and privacy" onPress={() => go.to('Terms')} />
+        <ListRow
+          icon="delete-outline"
+          title="Delete my account"
+          onPress={() => go.to('DeleteAccount')}
+        />
+      </Card>
+      <ActionButton
+        variant="outlined"
+        icon="logout"
+        label="Sign out"
+        ask={signOutQuestion(user, unsent)}
+        action={signOut}
+      />
+    </>
+  );
+}

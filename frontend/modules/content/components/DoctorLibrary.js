@@ -1,0 +1,3 @@
+export function DoctorLibrary() {
+  return null;
+}

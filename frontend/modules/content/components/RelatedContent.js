@@ -1,0 +1,3 @@
+export function RelatedContent() {
+  return null;
+}

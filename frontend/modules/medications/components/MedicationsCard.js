@@ -1,0 +1,3 @@
+export function MedicationsCard() {
+  return null;
+}

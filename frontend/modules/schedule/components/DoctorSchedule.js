@@ -1,0 +1,3 @@
+export function DoctorSchedule() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VideoLesson() {
+  return null;
+}

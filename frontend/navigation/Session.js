@@ -1,0 +1,4 @@
+export { default as Session } from './SignedIn';
+
+// A phone has the whole app in one bundle.
+export function preloadSession() {}

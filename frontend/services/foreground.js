@@ -1,0 +1,9 @@
+import { AppState } from 'react-native';
+
+export function onForeground(listener) {
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && listener(),
+  );
+  return () => subscription.remove();
+}

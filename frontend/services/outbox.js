@@ -1,0 +1,132 @@
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { api } from './api';
+import { backoffDelay } from './backoff';
+import { isOnline } from './connection';
+import { newId } from './ids';
+import { outboxStorage } from './outboxStorage';
+import { refresh, resourcesOf } from './queries';
+import { useSession } from './session';
+
+// An entry is "pending", "failed" (refused, with `error`) or "sent" (with `reply`, until lists catch up).
+export const useOutboxStore = create(() => ({ entries: [], unreadable: 0 }));
+
+export const useOutbox = (lane) =>
+  useOutboxStore(useShallow(({ entries }) => entries.filter((entry) => entry.lane === lane)));
+
+const entries = () => useOutboxStore.getState().entries;
+const setEntries = (list) =>
+  useOutboxStore.setState({ entries: list.sort((a, b) => a.order - b.order) });
+const put = (entry) => setEntries([...entries().filter(({ id }) => id !== entry.id), entry]);
+const request = ({ method, url, data }) => api.request({ method, url, data });
+
+let open = null;
+
+// Loads a user's entries and starts to send them. Returns the function that closes the outbox.
+export function openOutbox(userId) {
+  const box = { userId, storage: outboxStorage(userId), lanes: {} };
+  open = box;
+  box.loaded = box.storage
+    .readAll()
+    .catch(() => ({ entries: [], unreadable: 1 }))
+    .then((stored) => {
+      if (open !== box) return;
+      useOutboxStore.setState({ unreadable: stored.unreadable });
+      setEntries(stored.entries);
+      flushOutbox();
+    });
+  return () => {
+    Object.values(box.lanes).forEach(({ timer }) => clearTimeout(timer));
+    open = null;
+    useOutboxStore.setState({ entries: [], unreadable: 0 });
+  };
+}
+
+// Resolves once the entry is on disk. With `replaces`, it takes the place of that entry.
+export async function enqueue({ lane, method, url, data, alsoRefresh, meta, replaces }) {
+  const box = open;
+  await box.loaded;
+  const order = Math.max(Date.now(), (box.lastOrder ?? entries().at(-1)?.order ?? 0) + 1);
+  box.lastOrder = order;
+  const resources = resourcesOf(url, alsoRefresh);
+  const entry = {
+    id: replaces ?? newId(),
+    order,
+    lane,
+    method,
+    url,
+    data,
+    meta,
+    resources,
+    state: 'pending',
+  };
+  try {
+    await box.storage.write(entry);
+  } catch {
+    // A full device must not hold back a reading that could be sent now.
+    await request(entry);
+    refresh(resources);
+    return entry;
+  }
+  if (open === box) {
+    put(entry);
+    drain(box, lane);
+  }
+  return entry;
+}
+
+export async function discard(id) {
+  await open.storage.remove(id);
+  setEntries(entries().filter((entry) => entry.id !== id));
+}
+
+export function flushOutbox() {
+  for (const lane of new Set(entries().map((entry) => entry.lane))) drain(open, lane);
+}
+
+function maySend(box) {
+  const { token, user } = useSession.getState();
+  return open === box && token && user.id === box.userId && isOnline();
+}
+
+async function send(box, entry) {
+  let outcome;
+  try {
+    outcome = { ...entry, state: 'sent', reply: await request(entry) };
+  } catch (error) {
+    if (error.retryable) throw error;
+    outcome = {
+      ...entry,
+      state: 'failed',
+      error: { message: error.message, fields: error.fields },
+    };
+  }
+  // It was replaced or discarded while on its way, or the outbox closed.
+  if (!entries().includes(entry)) return;
+  put(outcome);
+  await (outcome.state === 'sent' ? box.storage.remove(entry.id) : box.storage.write(outcome));
+}
+
+async function drain(box, name) {
+  const lane = (box.lanes[name] ??= { failures: 0 });
+  if (lane.busy) return;
+  lane.busy = true;
+  clearTimeout(lane.timer);
+  const inLane = (state) =>
+    entries().filter((entry) => entry.lane === name && entry.state === state);
+  try {
+    while (maySend(box) && inLane('pending').length > 0) {
+      await send(box, inLane('pending')[0]);
+      lane.failures = 0;
+    }
+  } catch {
+    if (open === box)
+      lane.timer = setTimeout(() => drain(box, name), backoffDelay(lane.failures++));
+  }
+  lane.busy = false;
+
+  const sent = inLane('sent');
+  if (sent.length === 0) return;
+  await refresh(sent.flatMap((entry) => entry.resources));
+  setEntries(entries().filter((entry) => !sent.includes(entry)));
+}

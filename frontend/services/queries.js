@@ -1,0 +1,47 @@
+import { QueryClient } from '@tanstack/react-query';
+import { api } from './api';
+
+export const queryClient = new QueryClient({
+  // Reads stay for the session so that they can be shown offline. A failure offers retry at once.
+  defaultOptions: { queries: { gcTime: Infinity, retry: false } },
+});
+
+// A read is filed under its URL's first segment, which is how the server names what changed.
+const resourceOf = (url) => url.split('/')[1];
+
+export const oneQuery = (url, params = {}) => ({
+  queryKey: [resourceOf(url), url, params],
+  queryFn: () => api.get(url, { params }),
+});
+
+export const listQuery = (url, params = {}) => ({
+  queryKey: [resourceOf(url), url, params, 'pages'],
+  queryFn: ({ pageParam }) => api.get(url, { params: { ...params, cursor: pageParam } }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+});
+
+export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
+
+// Refetches the named resources, or all of them.
+export async function refresh(resources) {
+  const predicate = ({ queryKey }) => !resources || resources.includes(queryKey[0]);
+  // A first load already under way may predate the change, and invalidating alone would keep it.
+  await queryClient.cancelQueries({ predicate, type: 'active' });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+export const resourcesOf = (url, others = []) => [resourceOf(url), ...others];
+
+// A write. Its own resource is refetched afterwards, along with any in `alsoRefresh`.
+export async function change(method, url, data, alsoRefresh) {
+  const reply = await api.request({ method, url, data });
+  refresh(resourcesOf(url, alsoRefresh));
+  return reply;
+}
+
+export function forgetPatient(patientId) {
+  queryClient.resetQueries({
+    predicate: ({ queryKey, state }) => JSON.stringify([queryKey, state.data]).includes(patientId),
+  });
+}

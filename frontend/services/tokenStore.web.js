@@ -1,0 +1,7 @@
+const KEY = 'session-token';
+
+export const tokenStore = {
+  read: async () => localStorage.getItem(KEY),
+  write: async (token) => localStorage.setItem(KEY, token),
+  remove: async () => localStorage.removeItem(KEY),
+};

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+// The state of the stand-in phone.
+export const phone = { networkListeners: new Set(), tapListeners: new Set() };
+
+export async function resetPhone() {
+  Object.assign(phone, {
+    online: true,
+    link: null,
+    // eslint-disable-next-line no-restricted-globals -- this runs in Node
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    keychain: new Map(),
+    permission: 'undetermined',
+    answerToPermissionPrompt: 'granted',
+    channels: new Map(),
+    shown: [],
+    scheduled: new Map(),
+    files: new Map(),
+  });
+  await AsyncStorage.clear();
+}
