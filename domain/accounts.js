@@ -1,3 +1,5 @@
+import { isOneOf, textProblem, withoutBlanks } from './fields.js';
+
 export const STAGES = [
   { value: 'ckd1', label: 'CKD stage 1' },
   { value: 'ckd2', label: 'CKD stage 2' },
@@ -36,17 +38,6 @@ const DAY_MS = 86_400_000;
 
 export function onDialysis(profile) {
   return profile?.stage === 'dialysis' || ['hemo', 'peritoneal'].includes(profile?.dialysisType);
-}
-
-const isOneOf = (choices, value) => choices.some((choice) => choice.value === value);
-
-const withoutBlanks = (fields) =>
-  Object.fromEntries(Object.entries(fields).filter(([, sentence]) => sentence));
-
-function textProblem(text, limit, whenMissing) {
-  const length = (text ?? '').trim().length;
-  if (length === 0) return whenMissing;
-  return length > limit ? `Use at most ${limit} characters.` : undefined;
 }
 
 function birthYearProblem(birthYear, now) {
