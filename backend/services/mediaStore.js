@@ -7,6 +7,7 @@ import { nowIso } from '../database/queries.js';
 import { HttpError, invalid } from '../http/errors.js';
 
 export const FILES_FOLDER = 'files';
+const FORM_OVERHEAD_BYTES = 64 * 1024;
 const HOUR_MS = 3_600_000;
 const UNUSED_LIFETIME_MS = 7 * 24 * HOUR_MS;
 
@@ -42,6 +43,8 @@ export function createMediaStore(app) {
 
   /** Streams the multipart `file` to a temporary path, which the caller keeps or removes. */
   async function receive(request, maxBytes) {
+    if (request.headers['content-length'] > maxBytes + FORM_OVERHEAD_BYTES)
+      throw tooLarge(maxBytes);
     const path = tempPath();
     try {
       const options = { limits: { fileSize: maxBytes }, throwFileSizeLimit: false };
@@ -52,6 +55,8 @@ export function createMediaStore(app) {
       if (part.file.truncated) throw tooLarge(maxBytes);
       return { path, name: cleanName(part.filename), size: output.bytesWritten };
     } catch (error) {
+      // A browser reads our reply only once it has sent everything.
+      request.raw.unpipe().resume();
       await rm(path, { force: true });
       throw error instanceof HttpError ? error : asUploadError(error);
     }

@@ -75,13 +75,14 @@ export default async function verifications(app) {
     { config, schema: { querystring: queueQuery, response: { 200: page(candidate) } } },
     async ({ query }) => {
       const queue = candidates(app.db)
+        .select('userId')
         .where('verifyState', '=', query.state)
         .$if(Boolean(query.q), (all) =>
           all.where(containsWords(['displayName', 'hospital'], query.q)),
         );
       // Whoever has waited longest comes first.
       const direction = query.state === 'pending' ? 'asc' : 'desc';
-      const found = await paginate(queue, query, ['submittedAt', 'users.id'], direction);
+      const found = await paginate(queue, query, ['submittedAt', 'userId'], direction);
       return { ...found, items: await withLicences(app.db, found.items) };
     },
   );
