@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { testServer } from './support/server.js';
+
+const { url, people } = await testServer({ RATE_LIMIT_PER_MINUTE: '30' });
+
+test('every refusal has the same shape', async () => {
+  const post = (body, type = 'application/json') =>
+    fetch(`${url}/auth/request-code`, { method: 'POST', body, headers: { 'content-type': type } });
+  const refusals = [
+    [400, post('{')],
+    [400, post('')],
+    [400, post('[]')],
+    [413, post(JSON.stringify({ identity: 'x'.repeat(2 ** 20) }))],
+    [415, post('<a/>', 'text/xml')],
+    [404, fetch(`${url}/nowhere`)],
+    [404, fetch(`${url}/app/missing.js`)],
+    [400, fetch(`${url}/doctors/%E0%A4%A`)],
+    [401, fetch(`${url}/me`, { headers: { authorization: 'Bearer wrong' } })],
+  ];
+  for (const [status, pending] of refusals) {
+    const reply = await pending;
+    const { error } = await reply.json();
+    assert.equal(reply.status, status, error.message);
+    assert.ok(error.code && error.message.endsWith('.'));
+  }
+});
+
+test('a bad limit or cursor is refused at its field', async () => {
+  const patient = await people.patient();
+  const cursors = ['{', '[1]', '[{},{}]', '["\\u0000","a"]'].map((json) => `cursor=${btoa(json)}`);
+  for (const query of ['limit=0', 'limit=1001', 'limit=ten', ...cursors]) {
+    const { body } = await patient.get(`/notifications?${query}`);
+    assert.deepEqual(Object.keys(body.error.fields), [query.split('=')[0]]);
+  }
+});
+
+test('one user’s rate limit does not touch another on the same network', async () => {
+  const [busy, quiet] = [await people.signIn(), await people.signIn()];
+  for (let n = 0; n < 30; n += 1) await busy.must.get('/me');
+  const { status, headers } = await busy.get('/notifications');
+  assert.equal(status, 429);
+  assert.ok(headers['retry-after'] > 0);
+  assert.equal((await quiet.get('/me')).headers['cache-control'], 'no-store');
+});
+
+test('the root leads to the app, with headers that work over plain http', async () => {
+  const { status, headers } = await people.anonymous.get('/');
+  assert.deepEqual([status, headers.location], [302, '/app/']);
+  assert.match(headers['content-security-policy'], /default-src 'self'/);
+  assert.doesNotMatch(headers['content-security-policy'], /upgrade-insecure/);
+  assert.equal(headers['strict-transport-security'], undefined);
+});
