@@ -24,10 +24,12 @@ function median(numbers) {
 /** The lower of the last 7 days' lowest result and the median of days 8 to 365, or null. */
 export function creatinineBaseline(date, earlier) {
   const [recent, older] = [[], []];
-  for (const result of earlier) {
-    const age = (Date.parse(date) - Date.parse(result.date)) / DAY_MS;
+  const day = Date.parse(date);
+  for (const result of earlier.slice().reverse()) {
+    const age = (day - Date.parse(result.date)) / DAY_MS;
+    if (age > BASELINE_DAYS) break;
     // Zero can only be a slip, and every later result would be "twice" it.
-    if (result.sign || result.standardValue === 0 || age > BASELINE_DAYS) continue;
+    if (result.sign || result.standardValue === 0) continue;
     (age <= RECENT_DAYS ? recent : older).push(result.standardValue);
   }
   const candidates = older.length > 0 ? [...recent, median(older)] : recent;
