@@ -29,8 +29,11 @@ export function setOnline(online) {
   act(() => phone.networkListeners.forEach((listener) => listener({ isConnected: online })));
 }
 
-export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+// The last match is the topmost: a dialog's button before the one that opened it.
+export async function tap(name, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+}
+
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 

@@ -38,5 +38,10 @@ const reportError = console.error;
 console.error = (message, ...rest) =>
   String(message).includes('act(') || reportError(message, ...rest);
 
+// The stack navigator reads a deprecated React Native export when it loads.
+const warn = console.warn;
+console.warn = (message, ...rest) =>
+  String(message).startsWith('InteractionManager') || warn(message, ...rest);
+
 configure({ asyncUtilTimeout: 20_000 });
 beforeEach(resetPhone);
