@@ -1,1 +1,11 @@
-export const alertsRoutes = [];
+import { AlertsScreen } from '../../screens/AlertsScreen';
+
+export const alertsRoutes = [
+  {
+    name: 'Alerts',
+    path: 'alerts',
+    title: 'Alerts',
+    component: AlertsScreen,
+    roles: ['patient', 'doctor'],
+  },
+];

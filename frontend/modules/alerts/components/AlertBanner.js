@@ -1,3 +1,29 @@
+import { otherAlertsText } from '../../../../domain/alerts';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { useGo } from '../../../navigation/useGo';
+import { RelatedContent } from '../../content/components/RelatedContent';
+import { useBanner } from '../hooks/useBanner';
+import { AcknowledgeButton } from './AcknowledgeButton';
+import { SeekCareNotice } from './SeekCareNotice';
+
+// The latest alert that the patient has not acknowledged, sent or not.
 export function AlertBanner() {
-  return null;
+  const { query, banner } = useBanner();
+  const go = useGo();
+  if (!banner) {
+    return query.isError && <Notice tone="advisory" message="We could not check for alerts." />;
+  }
+  const { alert, others } = banner;
+  return (
+    <>
+      <SeekCareNotice alert={alert}>
+        <AcknowledgeButton alert={alert} />
+        {others > 0 && (
+          <Button variant="text" label={otherAlertsText(others)} onPress={() => go.to('Alerts')} />
+        )}
+      </SeekCareNotice>
+      <RelatedContent tag={alert.tag} />
+    </>
+  );
 }

@@ -1,0 +1,17 @@
+import { ActionButton } from '../../../components/ActionButton';
+import { acknowledgeAlert } from '../../../services/alerts';
+import { useUser } from '../../../services/session';
+
+export function AcknowledgeButton({ alert }) {
+  const isDoctor = useUser().role === 'doctor';
+  if (alert.onPhone || (isDoctor ? alert.doctorAckAt : alert.patientAckAt)) return null;
+  return (
+    <ActionButton
+      key={alert.id}
+      variant="outlined"
+      icon="check"
+      label={isDoctor ? 'Acknowledge' : 'I have read this'}
+      action={() => acknowledgeAlert(alert)}
+    />
+  );
+}

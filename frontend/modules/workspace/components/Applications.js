@@ -1,0 +1,54 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { ActionButton } from '../../../components/ActionButton';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { QueryState } from '../../../components/QueryState';
+import { Text } from '../../../components/Text';
+import { formatMoment } from '../../../services/dates';
+import { actOnApplication, pendingApplicationsQuery } from '../../../services/doctors';
+import { itemsOf } from '../../../services/queries';
+
+const PAGE = 5;
+
+function ApplicationCard({ application: { id, patientName, message, createdAt } }) {
+  return (
+    <Card>
+      <ListRow icon="person-add" title={patientName} detail={formatMoment(createdAt)} />
+      {Boolean(message) && <Text>{message}</Text>}
+      <Row wrap top>
+        <ActionButton icon="check" label="Accept" action={() => actOnApplication(id, 'accept')} />
+        <ActionButton
+          variant="outlined"
+          label="Decline"
+          ask={{ title: `Decline ${patientName}?`, message: 'They can then ask another doctor.' }}
+          action={() => actOnApplication(id, 'decline')}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function Applications() {
+  const query = useInfiniteQuery(pendingApplicationsQuery(PAGE));
+  const applications = itemsOf(query.data);
+  // Usually there are none, so the section takes no room until there is something to say.
+  if (applications.length === 0 && !query.isError) return null;
+  return (
+    <>
+      <Text variant="heading">Asking you to supervise them</Text>
+      <QueryState query={query}>
+        {() => applications.map((each) => <ApplicationCard key={each.id} application={each} />)}
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          variant="outlined"
+          label="More applications"
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { QueryState } from '../../../components/QueryState';
+import { Text } from '../../../components/Text';
+import { useGo } from '../../../navigation/useGo';
+import { openAlertsQuery } from '../../../services/alerts';
+import { AlertCard } from '../../alerts/components/AlertCard';
+
+// The most urgent few, of one patient or of all.
+export function OpenAlerts({ limit, patientId }) {
+  const query = useQuery(openAlertsQuery(limit, patientId));
+  const go = useGo();
+  const openAll = () => go.to('Alerts', { patientId });
+  const total = query.data?.total ?? 0;
+  return (
+    <>
+      <Row wrap spread>
+        <Text variant="heading">{total > 0 ? `Open alerts (${total})` : 'Open alerts'}</Text>
+        <Button variant="text" label="All alerts" onPress={openAll} />
+      </Row>
+      <QueryState query={query}>
+        {({ items }) => (
+          <>
+            {items.map((alert) => (
+              <AlertCard key={alert.id} alert={alert} named={!patientId} />
+            ))}
+            {total === 0 && <Notice icon="done-all" message="No open alerts." />}
+            {total > items.length && (
+              <Button
+                variant="outlined"
+                label={`See ${total - items.length} more`}
+                onPress={openAll}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </>
+  );
+}
