@@ -9,8 +9,6 @@ export const CHANNELS = [
 export const QUESTION_LIMITS = { title: 150, body: 4000, topic: 40, answer: 4000 };
 export const QUESTIONS_PER_HOUR = { specialist: 10, community: 30 };
 
-const HOUR_MS = 3_600_000;
-
 export function validateQuestion({ channel, title, body, topic, imageKeys = [] }) {
   return withoutBlanks({
     channel: !isOneOf(CHANNELS, channel) && 'Choose who to ask.',
@@ -26,10 +24,3 @@ export const validateAnswer = ({ body }) =>
 
 export const mayAnswer = (role, channel) =>
   role === 'doctor' || (role === 'patient' && channel === 'community');
-
-/** Milliseconds until another question may be asked, given when the earlier ones were. */
-export function waitBeforeAsking(channel, askedAt, now) {
-  const newestFirst = askedAt.map((instant) => Date.parse(instant)).sort((a, b) => b - a);
-  const blocking = newestFirst[QUESTIONS_PER_HOUR[channel] - 1];
-  return blocking === undefined ? 0 : Math.max(0, blocking + HOUR_MS - now);
-}

@@ -1,31 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
-import { validateQuestion, waitBeforeAsking } from './questions.js';
-
-const HOUR_MS = 3_600_000;
-const iso = (ms) => new Date(ms).toISOString();
+import { validateQuestion } from './questions.js';
 
 test('a blank question names each missing field', () => {
   const fields = validateQuestion({ title: ' ', body: '\n', imageKeys: Array(10).fill('key') });
   assert.deepEqual(Object.keys(fields), ['channel', 'title', 'body', 'topic', 'imageKeys']);
-});
-
-test('no hour holds eleven specialist questions, and the stated wait is exact', () => {
-  const gaps = fc.array(fc.integer({ min: 0, max: HOUR_MS / 8 }), { minLength: 15, maxLength: 60 });
-  fc.assert(
-    fc.property(gaps, (pauses) => {
-      const asked = [];
-      const waitAt = (time) => waitBeforeAsking('specialist', asked.map(iso), time);
-      let now = 0;
-      for (const pause of pauses) {
-        now += pause;
-        const wait = waitAt(now);
-        assert.equal(wait > 0, asked.filter((time) => time > now - HOUR_MS).length >= 10);
-        if (wait > 0) assert.deepEqual([waitAt(now + wait - 1), waitAt(now + wait)], [1, 0]);
-        else asked.push(now);
-      }
-    }),
-    { seed: 1 },
-  );
 });

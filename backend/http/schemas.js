@@ -20,6 +20,9 @@ export const isStorable = (value) => value.isWellFormed() && !value.includes('\0
 export const text = (max) =>
   z.string().trim().max(max).refine(isStorable, 'This holds a character that cannot be saved.');
 
+/** Text whose emptiness and length a domain rule checks, in its own words. */
+export const typed = text(100_000).default('');
+
 export const queryFlag = z.stringbool({ error: 'Use true or false.' });
 
 export const listQuery = z.object({

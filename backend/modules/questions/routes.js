@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { validateQuestion, waitBeforeAsking } from '../../../domain/questions.js';
+import { QUESTIONS_PER_HOUR, validateQuestion } from '../../../domain/questions.js';
+import { assertUnderHourlyLimit } from '../../database/hourlyLimit.js';
 import { insertOnce, nowIso, paginate } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
-import { assertValid, tooMany } from '../../http/errors.js';
+import { assertValid } from '../../http/errors.js';
 import { idParams, page } from '../../http/schemas.js';
 import { attachFiles, IMAGE_TYPES } from '../files/attachments.js';
 import { answerRoutes } from './answerRoutes.js';
@@ -11,26 +12,18 @@ import { question, questionBody, questionsQuery } from './schemas.js';
 
 const members = { roles: ['patient', 'doctor', 'moderator'] };
 
-async function assertUnderHourlyLimit(trx, { id, authorId, channel }) {
-  const earlier = await trx
-    .selectFrom('questions')
-    .select('createdAt')
-    .where('authorId', '=', authorId)
-    .where('channel', '=', channel)
-    .where('createdAt', '>', nowIso(-3_600_000))
-    .where('id', '!=', id)
-    .execute();
-  const askedAt = earlier.map(({ createdAt }) => createdAt);
-  const waitMs = waitBeforeAsking(channel, askedAt, Date.now());
-  if (waitMs > 0) throw tooMany(`You have asked ${askedAt.length} questions in an hour.`, waitMs);
-}
-
 async function ask(trx, authorId, { id = randomUUID(), imageKeys, ...fields }) {
   await lock(trx, authorId);
   const values = { ...fields, id, authorId, answerCount: 0, hidden: 0, createdAt: nowIso() };
   const { created } = await insertOnce(trx, 'questions', values, 'authorId');
   if (created) {
-    await assertUnderHourlyLimit(trx, values);
+    const { channel } = fields;
+    await assertUnderHourlyLimit(
+      trx,
+      'questions',
+      { id, authorId, channel },
+      QUESTIONS_PER_HOUR[channel],
+    );
     const files = { keys: imageKeys, field: 'imageKeys', accept: IMAGE_TYPES };
     await attachFiles(trx, { type: 'question', id, ownerId: authorId, ...files });
   }

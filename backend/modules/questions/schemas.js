@@ -7,11 +7,9 @@ import {
   listQuery,
   optionalText,
   queryFlag,
-  text,
+  typed,
 } from '../../http/schemas.js';
 
-// The domain rules set the real limits, with their own sentences.
-const typed = text(100_000).default('');
 const channel = z.enum(CHANNELS.map(({ value }) => value));
 
 export const questionBody = z.object({
