@@ -31,8 +31,8 @@ export const PROFILE_LIMITS = {
   bio: 2000,
 };
 export const APPLICATION_MESSAGE_LIMIT = 1000;
-export const VERIFY_REASON_LIMIT = 500;
 
+const REJECTION_REASON_LIMIT = 500;
 const OLDEST_AGE = 120;
 const DAY_MS = 86_400_000;
 
@@ -84,3 +84,6 @@ export function validateDoctorProfile(profile) {
     licenseFileKey: !profile.licenseFileKey && 'Add a photo of your licence.',
   });
 }
+
+export const validateRejection = ({ reason }) =>
+  withoutBlanks({ reason: textProblem(reason, REJECTION_REASON_LIMIT) });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { VERIFY_REASON_LIMIT } from '../../../domain/accounts.js';
+import { validateRejection } from '../../../domain/accounts.js';
 import { containsWords, paginate } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
-import { conflict, notFound } from '../../http/errors.js';
+import { assertValid, conflict, notFound } from '../../http/errors.js';
 import { attachment, idParams, listQuery, page, text } from '../../http/schemas.js';
 import { publish } from '../../services/liveFeed.js';
 import { moderatorIds } from '../accounts/queries.js';
@@ -24,7 +24,7 @@ const queueQuery = listQuery.extend({
 });
 const decisionBody = z.object({
   state: z.enum(['verified', 'rejected']),
-  reason: text(VERIFY_REASON_LIMIT).nullish(),
+  reason: text(10_000).nullish(),
   submittedAt: text(40).optional(),
 });
 
@@ -91,6 +91,7 @@ export default async function verifications(app) {
     '/moderation/doctors/:id/verification',
     { config, schema: { params: idParams, body: decisionBody, response: { 200: candidate } } },
     async ({ params, body }) => {
+      assertValid(validateRejection(body));
       const doctor = await app.write((trx) => decide(app, trx, params.id, body));
       return (await withLicences(app.db, [doctor]))[0];
     },

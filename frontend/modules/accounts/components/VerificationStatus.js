@@ -1,5 +1,6 @@
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
 import { useGo } from '../../../navigation/useGo';
 import { useUser } from '../../../services/session';
 
@@ -17,13 +18,16 @@ const STATES = {
 
 export function VerificationStatus() {
   const go = useGo();
-  const { verifyState } = useUser().doctorProfile;
+  const { verifyState, verifyReason } = useUser().doctorProfile;
   return (
     <Card>
       <EmptyState
         {...STATES[verifyState]}
         action={{ label: 'Edit my details', onPress: () => go.to('EditProfile') }}
       />
+      {Boolean(verifyReason) && (
+        <Notice tone="advisory" message={`The moderator wrote: ${verifyReason}`} />
+      )}
     </Card>
   );
 }
