@@ -1,15 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { publishItem, readyVideo } from '../../testing/content.js';
+import { publishItem } from '../../testing/content.js';
+import { uploadVideo } from '../../testing/videos.js';
 import { eraseContentOf } from '../modules/content/store.js';
 import { makeCast } from './support/cast.js';
 import { testServer } from './support/server.js';
+import { clipPath } from './support/videos.js';
 
 const server = await testServer();
 const { app, people } = server;
 const { patient, otherPatient, adviser, otherDoctor, moderator } = await makeCast(server);
-const fixture = (name) => new URL(`./fixtures/videos/${name}`, import.meta.url);
 const setRow = (table, id, values) =>
   app.write((trx) => trx.updateTable(table).set(values).where('id', '=', id).execute());
 
@@ -80,7 +81,7 @@ test("nobody can publish another person's file or lesson", async () => {
 });
 
 test('captions are searchable, survive a broken file, and go with their video', async () => {
-  const video = await readyVideo(adviser, fixture('minute.mp4'));
+  const video = await uploadVideo(adviser, clipPath('minute.mp4'));
   const { id, version } = await publishItem(adviser, { kind: 'video', videoKey: video.key });
   const send = (bytes) => adviser.upload({ path: `/content/${id}/captions`, method: 'PUT', bytes });
   await send('1\n00:00:01,000 --> 00:00:02,000\nFistula care\n');
@@ -90,7 +91,7 @@ test('captions are searchable, survive a broken file, and go with their video', 
   assert.equal((await patient.must.get('/content?q=fistula')).items[0].id, id);
   assert.equal((await patient.get(`/files/${video.key}`)).status, 200);
 
-  const { key: videoKey } = await readyVideo(adviser, fixture('index-first.mp4'));
+  const { key: videoKey } = await uploadVideo(adviser, clipPath('index-first.mp4'));
   assert.deepEqual((await adviser.must.patch(`/content/${id}`, { version, videoKey })).cues, []);
   assert.equal((await patient.get(`/files/${video.key}`)).status, 404);
 });

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { publishItem, readyVideo } from '../../testing/content.js';
+import { publishItem } from '../../testing/content.js';
+import { uploadVideo } from '../../testing/videos.js';
 import { markAsked } from '../modules/content/progress.js';
 import { makeCast } from './support/cast.js';
 import { testServer } from './support/server.js';
+import { clipPath } from './support/videos.js';
 
 const server = await testServer();
 const inMinutes = (minutes) => new Date(Date.now() + minutes * 60_000).toISOString();
@@ -55,7 +57,7 @@ test('opening clears unread, and finishing leaves the list to continue', async (
 
 test('an older update adds its seconds and leaves the position alone', async () => {
   const { patient, adviser } = await makeCast(server);
-  const video = await readyVideo(adviser, new URL('./fixtures/videos/minute.mp4', import.meta.url));
+  const video = await uploadVideo(adviser, clipPath('minute.mp4'));
   const item = await publishItem(adviser, { kind: 'video', videoKey: video.key });
   const dragged = await advance(patient, item, { position: 999, at: inMinutes(9999) });
   assert.deepEqual([dragged.position, dragged.fraction], [video.durationSeconds, 0]);
