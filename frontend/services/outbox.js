@@ -43,12 +43,13 @@ export function openOutbox(userId) {
 }
 
 // Resolves once the entry is on disk. With `replaces`, it takes the place of that entry.
-export async function enqueue({ lane, method, url, data, alsoRefresh, meta, replaces }) {
+// A `quiet` one causes no refetch.
+export async function enqueue({ lane, method, url, data, alsoRefresh, meta, replaces, quiet }) {
   const box = open;
   await box.loaded;
   const order = Math.max(Date.now(), (box.lastOrder ?? entries().at(-1)?.order ?? 0) + 1);
   box.lastOrder = order;
-  const resources = resourcesOf(url, alsoRefresh);
+  const resources = quiet ? [] : resourcesOf(url, alsoRefresh);
   const entry = {
     id: replaces ?? newId(),
     order,
