@@ -4,7 +4,7 @@ import { colors, space } from '../theme';
 import { Button } from './Button';
 
 // A dark sheet over the whole app, shown while mounted.
-export function FullScreen({ label, onClose, children }) {
+export function FullScreen({ label, onClose, closeButton = true, children }) {
   return (
     <Modal
       aria-label={label}
@@ -13,13 +13,15 @@ export function FullScreen({ label, onClose, children }) {
     >
       <SafeAreaProvider>
         <SafeAreaView style={styles.sheet}>
-          <Button
-            variant="outlined"
-            icon="close"
-            label="Close"
-            onPress={onClose}
-            style={styles.close}
-          />
+          {closeButton && (
+            <Button
+              variant="outlined"
+              icon="close"
+              label="Close"
+              onPress={onClose}
+              style={styles.close}
+            />
+          )}
           {children}
         </SafeAreaView>
       </SafeAreaProvider>

@@ -1,0 +1,2 @@
+// A browser keeps no files for us.
+export const DownloadCard = () => null;
