@@ -83,7 +83,7 @@ export function createMediaStore(app) {
     if (file.ownerId === user.id) return true;
     const uses = app.db.selectFrom('fileUses').selectAll().where('fileKey', '=', file.key);
     for (const { useType, useId } of await uses.execute()) {
-      if (await readers.get(useType)?.(user, useId)) return true;
+      for (const rule of readers.get(useType) ?? []) if (await rule(user, useId)) return true;
     }
     return false;
   }
@@ -110,6 +110,6 @@ export function createMediaStore(app) {
     }
   });
 
-  const allow = (useType, mayReadUse) => readers.set(useType, mayReadUse);
+  const allow = (useType, rule) => readers.set(useType, [...(readers.get(useType) ?? []), rule]);
   return { folder, pathOf, tempPath, receive, keep, allow, mayRead, removeUnused };
 }
