@@ -73,7 +73,7 @@ test('Alerts list most urgent first, page by page', async () => {
   await patient.must.post('/vitals', { type: 'weight', value: 70, measuredAt: daysAgo(0.2) });
   await patient.must.post('/vitals', { type: 'weight', value: 67, measuredAt: daysAgo(0) });
   await patient.must.post('/vitals', { type: 'heartRate', value: 140, measuredAt: daysAgo(9) });
-  const first = await doctor.must.get('/alerts?limit=3');
+  const first = await doctor.must.get('/alerts?state=open&limit=3');
   const rest = await alertsOf(doctor, `?limit=3&cursor=${first.nextCursor}`);
   const tags = [...first.items, ...rest].map(({ tag }) => tag);
   assert.deepEqual([tags, first.total], [['potassium', 'bp', 'weight', 'heartRate'], 4]);

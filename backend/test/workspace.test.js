@@ -70,3 +70,25 @@ test('A patient’s page holds no contact details, and closes when the binding e
   assert.equal((await doctor.get(`/patients/${patient.id}`)).status, 403);
   assert.deepEqual(namesOf(await doctor.must.get('/patients')), []);
 });
+
+test('A correction moves a patient down the list, and a reopened alert moves them up', async () => {
+  const { patient, doctor } = await boundPair(people);
+  const urgency = async () => (await doctor.must.get('/patients')).items[0].urgency;
+  const reading = await patient.must.post('/vitals', highPressure());
+  const [{ id }] = (await patient.must.get('/alerts')).items;
+  await doctor.must.post(`/alerts/${id}/acknowledge`);
+  await patient.must.patch(`/vitals/${reading.id}`, { systolic: 200 });
+  assert.equal(await urgency(), 'critical');
+  await patient.must.patch(`/vitals/${reading.id}`, { systolic: 120 });
+  assert.equal(await urgency(), 'withdrawn');
+});
+
+test('Open alerts pass from the old adviser to the new one', async () => {
+  const { patient, doctor, binding } = await boundPair(people);
+  const next = await people.doctor();
+  await patient.must.post('/vitals', highPressure());
+  await patient.must.post(`/adviser-applications/${binding.id}/end`);
+  await people.bind(patient, next);
+  const openFor = async ({ must }) => (await must.get('/alerts?state=open')).total;
+  assert.deepEqual([await openFor(doctor), await openFor(next)], [0, 1]);
+});

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { primary, required, userReference } from '../columns.js';
 
 export async function up({ schema }) {
@@ -6,15 +5,20 @@ export async function up({ schema }) {
     .createTable('alerts')
     .addColumn('id', 'text', primary)
     .addColumn('patientId', 'text', userReference)
+    // A copy of the profile's, so that a doctor's list is one index range.
+    .addColumn('adviserDoctorId', 'text')
     // No foreign key: an alert outlives the reading that raised it.
     .addColumn('sourceType', 'text', required)
     .addColumn('sourceId', 'text', required)
+    // Counts a source's alerts: one that is corrected and then critical again has two.
+    .addColumn('sequence', 'integer', required)
     .addColumn('tag', 'text', required)
     .addColumn('summary', 'text', required)
     .addColumn('valueText', 'text', required)
     .addColumn('correctedValue', 'text')
     .addColumn('measuredAt', 'text', required)
-    .addColumn('measuredOn', 'text', required)
+    // The patient's own date of a past reading, for its summary.
+    .addColumn('measuredOn', 'text')
     .addColumn('emergency', 'integer', required)
     .addColumn('routineHaemodialysis', 'integer', required)
     .addColumn('pastResult', 'integer', required)
@@ -29,13 +33,24 @@ export async function up({ schema }) {
     .addColumn('createdAt', 'text', required)
     .execute();
   const index = (name, columns) => schema.createIndex(name).on('alerts').columns(columns);
-  await index('alertsOfSource', ['sourceId']).execute();
-  await index('oneStandingAlert', ['patientId', 'sourceType', 'sourceId'])
+  await index('alertsOfSource', ['patientId', 'sourceId', 'sourceType', 'sequence'])
     .unique()
-    .where(sql.ref('valueCorrected'), '=', 0)
-    .where(sql.ref('sourceDeleted'), '=', 0)
     .execute();
-  await index('alertsByPriority', ['patientId', 'priority', 'raisedAt', 'id']).execute();
+  await index('alertsOfAdviser', ['adviserDoctorId', 'priority', 'raisedAt', 'id']).execute();
+
+  // The order of a doctor's patient list. `alertPlace` is minus the top open alert's priority.
+  const addToProfile = (name, type, value) =>
+    schema
+      .alterTable('patientProfiles')
+      .addColumn(name, type, (column) => column.notNull().defaultTo(value))
+      .execute();
+  await addToProfile('alertPlace', 'integer', 0);
+  await addToProfile('sortName', 'text', '');
+  await schema
+    .createIndex('patientsByUrgency')
+    .on('patientProfiles')
+    .columns(['adviserDoctorId', 'alertPlace', 'sortName', 'userId'])
+    .execute();
 
   await schema
     .createTable('alertMessages')

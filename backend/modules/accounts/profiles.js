@@ -28,6 +28,7 @@ export async function savePatientProfile(trx, user, body) {
   if (account.role !== 'patient') throw forbidden('Only a patient has this profile.');
   assertValid(validatePatientProfile(body, new Date()));
   const profile = {
+    sortName: body.displayName.toLowerCase(),
     birthYear: body.birthYear,
     sex: body.sex,
     stage: body.stage,

@@ -35,7 +35,6 @@ export async function scheduleMessages(app, trx, { patient, batchId }) {
 const isStillWaiting = (db, { patientId, doctorId, batchId }) =>
   db
     .selectFrom('alerts')
-    .innerJoin('patientProfiles', 'userId', 'patientId')
     .select('id')
     .where((eb) => eb.and({ patientId, batchId, adviserDoctorId: doctorId }))
     .where((eb) => eb.and({ state: 'open', pastResult: 0 }))

@@ -14,7 +14,7 @@ export function raisedColumns(finding, { patient, now, batchId }) {
     summary,
     valueText,
     measuredAt,
-    measuredOn: isDate ? measuredAt : dayIn(patient.timeZone, measuredAt),
+    measuredOn: pastResult && !isDate ? dayIn(patient.timeZone, measuredAt) : null,
     emergency: Number(Boolean(finding.emergency) && !pastResult),
     routineHaemodialysis: Number(Boolean(finding.routineHaemodialysis)),
     pastResult: Number(pastResult),

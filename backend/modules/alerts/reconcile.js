@@ -23,11 +23,12 @@ import { lock } from '../../database/transaction.js';
 import { findPatient } from '../accounts/queries.js';
 import { announceAlerts, publishAlertChange } from './announce.js';
 import { scheduleMessages } from './escalation.js';
+import { findPlaceInList, moveUpList } from './listPlace.js';
 import { raisedColumns } from './raisedColumns.js';
 
 const sourceKey = ({ sourceType, sourceId }) => `${sourceType} ${sourceId}`;
 
-/** A source's alerts, with the one that an edit acts on first. */
+/** Each source's alerts, newest first. */
 async function alertsBySource(trx, patientId, findings) {
   const bySource = new Map(findings.map((finding) => [sourceKey(finding), []]));
   const ids = findings.filter((finding) => !finding.isNew).map((finding) => finding.sourceId);
@@ -37,9 +38,7 @@ async function alertsBySource(trx, patientId, findings) {
       .selectAll()
       .where('patientId', '=', patientId)
       .where('sourceId', 'in', chunk)
-      .orderBy('sourceDeleted')
-      .orderBy('valueCorrected')
-      .orderBy('raisedAt', 'desc')
+      .orderBy('sequence', 'desc')
       .execute();
     for (const row of rows) bySource.get(sourceKey(row))?.push(row);
   }
@@ -61,6 +60,8 @@ function applyChange({ alert, finding, change }, raising) {
       patientId: raising.patient.id,
       sourceType,
       sourceId,
+      sequence: alert ? alert.sequence + 1 : 0,
+      adviserDoctorId: raising.patient.adviserDoctorId,
       createdAt: raising.now.toISOString(),
       ...raisedColumns(finding, raising),
     }),
@@ -92,6 +93,10 @@ export async function reconcileAlerts(app, trx, patientId, allFindings) {
   for (const rows of inChunks(rowsOf('create'))) {
     await trx.insertInto('alerts').values(rows).execute();
   }
+
+  if (results.every(({ change }) => change === 'create')) {
+    await moveUpList(trx, patient, rowsOf('create'));
+  } else await findPlaceInList(trx, patientId);
 
   const raised = rowsOf('create', 'reopen');
   if (raised.length === 0) return publishAlertChange(trx, patientId, patient.adviserDoctorId);

@@ -4,9 +4,10 @@ import { lock } from '../../database/transaction.js';
 import { conflict, notFound } from '../../http/errors.js';
 import { idParams } from '../../http/schemas.js';
 import { adviserOf } from '../doctors/queries.js';
-import { advisedPatientIds, maySeeRecord, resolvePatientId } from '../doctors/recordAccess.js';
+import { advisedBy, maySeeRecord, resolvePatientId } from '../doctors/recordAccess.js';
 import { publishAlertChange } from './announce.js';
 import { startEscalation } from './escalation.js';
+import { findPlaceInList } from './listPlace.js';
 import { acknowledgeBody, alert, alertPage, alertsQuery, presentAlert } from './schemas.js';
 
 const config = { roles: ['patient', 'doctor'] };
@@ -17,17 +18,16 @@ const SORT_KEYS = {
 
 async function matchingAlerts(db, user, { patientId, state, unseen }) {
   const isDoctor = user.role === 'doctor';
-  const whose =
+  const all = db.selectFrom('alerts');
+  const visible =
     isDoctor && !patientId
-      ? ['in', advisedPatientIds(db, user)]
-      : ['=', await resolvePatientId(db, user, patientId)];
+      ? all.where('adviserDoctorId', '=', user.id).where(advisedBy(user, 'alerts.patientId'))
+      : all.where('patientId', '=', await resolvePatientId(db, user, patientId));
   // Only an open alert has a priority, and that is the indexed column.
-  return db
-    .selectFrom('alerts')
-    .where('patientId', ...whose)
-    .$if(Boolean(state), (all) => all.where('priority', state === 'open' ? '>' : '=', 0))
-    .$if(unseen === true, (all) =>
-      all.where(isDoctor ? 'doctorAckAt' : 'patientAckAt', 'is', null),
+  return visible
+    .$if(Boolean(state), (some) => some.where('priority', state === 'open' ? '>' : '=', 0))
+    .$if(unseen === true, (some) =>
+      some.where(isDoctor ? 'doctorAckAt' : 'patientAckAt', 'is', null),
     );
 }
 
@@ -58,6 +58,7 @@ async function acknowledge(trx, user, id, shownRaisedAt) {
   const saved = { ...current, ...changes };
   const columns = { ...changes, priority: priorityOf(saved) };
   await trx.updateTable('alerts').set(columns).where('id', '=', id).execute();
+  await findPlaceInList(trx, current.patientId);
   publishAlertChange(trx, current.patientId, adviserId);
   return presentAlert(saved);
 }
@@ -70,11 +71,12 @@ export default async function alerts(app) {
     { config, schema: { querystring: alertsQuery, response: { 200: alertPage } } },
     async ({ user, query }) => {
       const matching = await matchingAlerts(app.db, user, query);
-      const [{ items, nextCursor }, { total }] = await Promise.all([
-        paginate(withPatientName(matching), query, SORT_KEYS[query.order]),
-        matching.select((eb) => eb.fn.countAll().as('total')).executeTakeFirst(),
-      ]);
-      return { items: items.map(presentAlert), nextCursor, total: Number(total) };
+      const found = await paginate(withPatientName(matching), query, SORT_KEYS[query.order]);
+      const items = found.items.map(presentAlert);
+      // Only what waits is counted: the rest grows without end.
+      if (query.state !== 'open' && !query.unseen) return { ...found, items };
+      const count = matching.select((eb) => eb.fn.countAll().as('total'));
+      return { ...found, items, ...(await count.executeTakeFirst()) };
     },
   );
 

@@ -29,10 +29,11 @@ export const alert = z.object({
 /** A past result leads with its date, so that nobody takes it for today's. */
 export function presentAlert(row) {
   if (!row.pastResult) return row;
-  return { ...row, summary: `${format(parseISO(row.measuredOn), 'd MMM yyyy')}: ${row.summary}` };
+  const day = format(parseISO(row.measuredOn ?? row.measuredAt), 'd MMM yyyy');
+  return { ...row, summary: `${day}: ${row.summary}` };
 }
 
-export const alertPage = page(alert).extend({ total: z.number() });
+export const alertPage = page(alert).extend({ total: z.number().optional() });
 
 export const alertsQuery = listQuery.extend({
   patientId: id.optional(),

@@ -35,12 +35,12 @@ export const tellDoctor = (trx, { patientId, doctorId }, title, body) =>
     refresh: BINDING_READS,
   });
 
-const setAdviser = (trx, patientId, adviserDoctorId) =>
-  trx
-    .updateTable('patientProfiles')
-    .set({ adviserDoctorId })
-    .where('userId', '=', patientId)
-    .execute();
+async function setAdviser(trx, patientId, adviserDoctorId) {
+  const update = (table, column) =>
+    trx.updateTable(table).set({ adviserDoctorId }).where(column, '=', patientId).execute();
+  await update('patientProfiles', 'userId');
+  await update('alerts', 'patientId');
+}
 
 async function setState(trx, { id, patientId, doctorId }, state) {
   const decision = { state, decidedAt: nowIso() };

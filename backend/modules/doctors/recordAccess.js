@@ -14,6 +14,13 @@ export async function resolvePatientId(db, user, patientId) {
   throw forbidden('You do not have access to this patient’s record.');
 }
 
-/** The same rule as a subquery, for a doctor's lists that span patients. */
-export const advisedPatientIds = (db, doctor) =>
-  db.selectFrom('patientProfiles').select('userId').where('adviserDoctorId', '=', doctor.id);
+/** The same rule as a `where` condition, for a doctor's lists that span patients. */
+export const advisedBy = (doctor, patientColumn) => (eb) =>
+  eb(
+    eb
+      .selectFrom('patientProfiles')
+      .select('adviserDoctorId')
+      .whereRef('userId', '=', patientColumn),
+    '=',
+    doctor.id,
+  );

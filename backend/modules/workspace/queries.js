@@ -1,40 +1,46 @@
-import { sql } from 'kysely';
 import { urgencyAt } from '../../../domain/alerts.js';
 import { containsWords, paginate } from '../../database/queries.js';
-import { advisedPatientIds } from '../doctors/recordAccess.js';
 
-export async function withAlertFlags(db, patients) {
-  if (patients.length === 0) return [];
-  const rows = await db
-    .selectFrom('alerts')
-    .select((eb) => ['patientId', eb.fn.countAll().as('open'), eb.fn.max('priority').as('top')])
-    .where(
-      'patientId',
-      'in',
-      patients.map(({ id }) => id),
+const patientsOf = (db, doctor) =>
+  db
+    .selectFrom('patientProfiles')
+    .select(['userId', 'birthYear', 'sex', 'stage', 'dialysisType', 'transplantDate'])
+    .select(['alertPlace', 'sortName'])
+    .select((eb) =>
+      eb.selectFrom('users').select('displayName').whereRef('id', '=', 'userId').as('displayName'),
     )
-    .where('priority', '>', 0)
+    .where('adviserDoctorId', '=', doctor.id);
+
+async function withAlertFlags(db, patients) {
+  if (patients.length === 0) return [];
+  const ids = patients.map(({ userId }) => userId);
+  const counts = await db
+    .selectFrom('alerts')
+    .select((eb) => ['patientId', eb.fn.countAll().as('count')])
+    .where('patientId', 'in', ids)
+    .where('state', '=', 'open')
     .groupBy('patientId')
     .execute();
-  const byPatient = new Map(rows.map((row) => [row.patientId, row]));
-  return patients.map((patient) => {
-    const { open = 0, top = 0 } = byPatient.get(patient.id) ?? {};
-    return { ...patient, critical: top > 0, openAlerts: Number(open), urgency: urgencyAt(top) };
-  });
+  const countOf = new Map(counts.map(({ patientId, count }) => [patientId, count]));
+  return patients.map((patient) => ({
+    ...patient,
+    id: patient.userId,
+    critical: patient.alertPlace < 0,
+    urgency: urgencyAt(-patient.alertPlace),
+    openAlerts: countOf.get(patient.userId) ?? 0,
+  }));
 }
 
 /** By each patient's most urgent open alert, and then by name. */
 export async function listPatients(db, doctor, query) {
-  const topPriority = sql`select max(priority) from alerts where "patientId" = users.id`;
-  const placed = advisedPatientIds(db, doctor)
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['id', 'displayName', 'birthYear', 'sex', 'stage', 'dialysisType', 'transplantDate'])
-    .select([
-      sql`-coalesce((${topPriority}), 0)`.as('place'),
-      sql`lower("displayName")`.as('sortName'),
-    ])
-    .$if(Boolean(query.q), (all) => all.where(containsWords(['displayName'], query.q)));
-  const patients = db.selectFrom(placed.as('patients')).selectAll();
-  const { items, nextCursor } = await paginate(patients, query, ['place', 'sortName', 'id'], 'asc');
-  return { items: await withAlertFlags(db, items), nextCursor };
+  const matching = patientsOf(db, doctor).$if(Boolean(query.q), (all) =>
+    all.where(containsWords(['sortName'], query.q)),
+  );
+  const found = await paginate(matching, query, ['alertPlace', 'sortName', 'userId'], 'asc');
+  return { ...found, items: await withAlertFlags(db, found.items) };
+}
+
+export async function findPatientOf(db, doctor, patientId) {
+  const rows = await patientsOf(db, doctor).where('userId', '=', patientId).execute();
+  return (await withAlertFlags(db, rows))[0];
 }

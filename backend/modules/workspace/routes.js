@@ -2,8 +2,7 @@ import { notFound } from '../../http/errors.js';
 import { idParams } from '../../http/schemas.js';
 import { openApplicationsOf } from '../doctors/queries.js';
 import { resolvePatientId } from '../doctors/recordAccess.js';
-import { findPatient } from '../accounts/queries.js';
-import { listPatients, withAlertFlags } from './queries.js';
+import { findPatientOf, listPatients } from './queries.js';
 import { patientDetail, patientPage, patientsQuery } from './schemas.js';
 
 const config = { roles: ['doctor'] };
@@ -20,11 +19,10 @@ export default async function workspace(app) {
     { config, schema: { params: idParams, response: { 200: patientDetail } } },
     async ({ user, params }) => {
       const patientId = await resolvePatientId(app.db, user, params.id);
-      const patient = await findPatient(app.db, patientId);
+      const patient = await findPatientOf(app.db, user, patientId);
       const [binding] = await openApplicationsOf(app.db, patientId);
       if (!patient || binding?.doctorId !== user.id) throw notFound();
-      const [flagged] = await withAlertFlags(app.db, [patient]);
-      return { ...flagged, applicationId: binding.id, boundAt: binding.decidedAt };
+      return { ...patient, applicationId: binding.id, boundAt: binding.decidedAt };
     },
   );
 }
