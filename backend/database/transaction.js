@@ -2,7 +2,7 @@ const open = new WeakMap();
 
 /** Engines call this to give a write its list of things to do once it has committed. */
 export function beginWrite(trx, takeLock) {
-  const effects = { events: [], callbacks: [], takeLock };
+  const effects = { events: [], callbacks: [], held: new Set(), takeLock };
   open.set(trx, effects);
   return effects;
 }
@@ -25,7 +25,11 @@ function effectsOf(trx) {
 }
 
 /** Makes other writes that lock `key` wait for this one. Lock a doctor before a patient. */
-export const lock = (trx, key) => effectsOf(trx).takeLock(key);
+export async function lock(trx, key) {
+  const { held, takeLock } = effectsOf(trx);
+  if (!held.has(key)) await takeLock(key);
+  held.add(key);
+}
 
 /** Raises an event on `database.events` in every server process, after the commit. */
 export function emit(trx, name, data) {

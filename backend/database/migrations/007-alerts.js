@@ -62,5 +62,4 @@ export async function up({ schema }) {
     .addColumn('failures', 'integer', required)
     .addPrimaryKeyConstraint('alertMessagesKey', ['batchId', 'kind'])
     .execute();
-  await schema.createIndex('alertMessagesByTime').on('alertMessages').column('dueAt').execute();
 }

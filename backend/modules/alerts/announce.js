@@ -1,5 +1,5 @@
 import { publish } from '../../services/liveFeed.js';
-import { notify } from '../notifications/notify.js';
+import { notifyEach } from '../notifications/notify.js';
 import { alert as alertSchema, presentAlert } from './schemas.js';
 
 const refresh = ['alerts', 'patients'];
@@ -20,17 +20,19 @@ export async function announceAlerts(trx, patient, rows) {
     refresh,
     frame: { type: 'alert', alert: alertSchema.parse(alerts[0]) },
   };
-  if (patient.adviserDoctorId) {
-    await notify(trx, [patient.adviserDoctorId], {
+  await notifyEach(trx, [
+    {
       ...shared,
+      userIds: [patient.adviserDoctorId],
       title: `A patient has a critical ${result}`,
       body: `${patient.displayName}: ${summaries}`,
       about: patient.id,
-    });
-  }
-  await notify(trx, [patient.id], {
-    ...shared,
-    title: `Critical ${result}. Seek care promptly`,
-    body: summaries,
-  });
+    },
+    {
+      ...shared,
+      userIds: [patient.id],
+      title: `Critical ${result}. Seek care promptly`,
+      body: summaries,
+    },
+  ]);
 }

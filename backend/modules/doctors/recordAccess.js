@@ -16,11 +16,7 @@ export async function resolvePatientId(db, user, patientId) {
 
 /** The same rule as a `where` condition, for a doctor's lists that span patients. */
 export const advisedBy = (doctor, patientColumn) => (eb) =>
-  eb(
-    eb
-      .selectFrom('patientProfiles')
-      .select('adviserDoctorId')
-      .whereRef('userId', '=', patientColumn),
-    '=',
-    doctor.id,
-  );
+  eb
+    .selectFrom('patientProfiles')
+    .select((row) => row('patientProfiles.adviserDoctorId', '=', doctor.id).as('advised'))
+    .whereRef('userId', '=', patientColumn);
