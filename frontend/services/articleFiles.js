@@ -2,6 +2,8 @@ import { File } from 'expo-file-system';
 import { fileSource } from './files';
 import { userFolder } from './userFolder';
 
+export { downloadedItems } from './videoDownloads';
+
 const fileNamed = (name) => new File(userFolder('articles'), name);
 
 export const storedNames = () =>

@@ -4,6 +4,7 @@ import { useSession } from './session';
 // A browser cannot load the app without a connection, so its copies last as long as the page.
 const files = new Map();
 
+export const downloadedItems = () => [];
 export const storedNames = () => [...files.keys()];
 export const readText = async (name) => files.get(name).text;
 export const writeText = (name, text) => files.set(name, { text });

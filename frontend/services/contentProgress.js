@@ -51,7 +51,8 @@ export function queueProgress(item, { quiet }) {
   const waiting = laneEntries().find((entry) => entry.url === url && entry.state === 'pending');
   const seen = useSeen.getState()[seenKey(item)];
   const data = applyProgress(waiting?.data ?? NO_PROGRESS, seen, item.length);
-  return enqueue({ lane: LANE, method: 'put', url, data, replaces: waiting?.id, quiet });
+  const entry = { lane: LANE, method: 'put', url, data, replaces: waiting?.id };
+  return enqueue({ ...entry, quiet: quiet && !waiting?.resources.length });
 }
 
 export function markUnderstood(item) {

@@ -1,6 +1,13 @@
 import { picturesOf, readingBlocks } from '../../domain/article.js';
 import { api } from './api';
-import { keepPicture, readText, remove, storedNames, writeText } from './articleFiles';
+import {
+  downloadedItems,
+  keepPicture,
+  readText,
+  remove,
+  storedNames,
+  writeText,
+} from './articleFiles';
 import { queryClient } from './queries';
 import { useSession } from './session';
 
@@ -67,9 +74,16 @@ export const syncCopiesQuery = () => ({
   meta: { keep: false },
 });
 
+async function readAllOnDevice() {
+  const videos = downloadedItems().map((item) => ({ ...item, downloaded: true }));
+  const copies = await readCopies();
+  return [...videos, ...copies.filter(({ id }) => !videos.some((video) => video.id === id))];
+}
+
+// Saved items, the lessons of saved courses, and downloaded videos.
 export const copiesQuery = () => ({
   queryKey: COPIES_KEY,
-  queryFn: readCopies,
+  queryFn: readAllOnDevice,
   networkMode: 'always',
   meta: { keep: false },
 });

@@ -52,11 +52,11 @@ export function useProgressReporter(item) {
       const delay = SAVE_DELAY_MS[latest.current.kind] ?? SAVE_DELAY_MS.other;
       timer ??= setTimeout(() => save(true), delay);
     }
-    return { report, flush: () => save(false) };
+    return { report, flush: ({ quiet = false } = {}) => save(quiet) };
   }, []);
 
   useEffect(() => {
-    const watch = AppState.addEventListener('change', reporter.flush);
+    const watch = AppState.addEventListener('change', () => reporter.flush());
     return () => {
       watch.remove();
       reporter.flush();

@@ -1,0 +1,79 @@
+import { useQuery } from '@tanstack/react-query';
+import { ActionButton } from '../../../components/ActionButton';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useGo } from '../../../navigation/useGo';
+import { itemQuery } from '../../../services/content';
+import { markUnderstood } from '../../../services/contentProgress';
+import { copiesQuery } from '../../../services/savedCopies';
+import { useUser } from '../../../services/session';
+import { ReportButton } from '../../moderation/components/ReportButton';
+
+function Understanding({ item, progress, position }) {
+  const go = useGo();
+  const seenByDoctor = useUser().adviser?.id === item.authorId;
+  const ask = () =>
+    go.to('ConsultationRequest', {
+      doctorId: item.authorId,
+      contentId: item.id,
+      contentPosition: Math.floor(position()),
+    });
+  return (
+    <Card inset title="Was this clear?">
+      {progress.understoodAt ? (
+        <Notice tone="good" message="You said that you understand this." />
+      ) : (
+        <ActionButton icon="check" label="I understand" action={() => markUnderstood(item)} />
+      )}
+      {item.author.isDoctor && (
+        <Button variant="outlined" icon="help-outline" label="I have a question" onPress={ask} />
+      )}
+      {seenByDoctor && <Text variant="muted">Your doctor sees your progress and your answer.</Text>}
+    </Card>
+  );
+}
+
+function NextLesson({ item, courseId }) {
+  const go = useGo();
+  const copy = useQuery(copiesQuery()).data?.find(({ id }) => id === courseId);
+  const course = useQuery(itemQuery(courseId)).data ?? copy;
+  const at = course?.lessonIds.indexOf(item.id) ?? -1;
+  if (at === -1) return null;
+  const next = course.lessons[at + 1];
+  return (
+    <Card inset title={`Lesson ${at + 1} of ${course.lessons.length}`} icon="school">
+      <Text>{next ? `Next: ${next.title}` : `This is the last lesson of “${course.title}”.`}</Text>
+      <Button
+        variant="outlined"
+        icon={next ? 'arrow-forward' : 'list'}
+        label={next ? 'Next lesson' : 'Back to the course'}
+        onPress={() => (next ? go.replace('Content', { id: next.id, courseId }) : go.back())}
+      />
+    </Card>
+  );
+}
+
+// `position` is a function, read when the patient asks.
+export function ItemEnding({ item, courseId, ...props }) {
+  const user = useUser();
+  const go = useGo();
+  const isStory = item.kind === 'experience';
+  const isOwn = item.authorId === user.id;
+  return (
+    <>
+      {!isStory && user.role === 'patient' && <Understanding item={item} {...props} />}
+      {courseId && <NextLesson item={item} courseId={courseId} />}
+      {isStory && !isOwn && <ReportButton targetType="content" targetId={item.id} />}
+      {isStory && isOwn && (
+        <Button
+          variant="outlined"
+          icon="edit"
+          label="Edit or delete"
+          onPress={() => go.to('ExperienceForm', { id: item.id })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { Screen } from '../../../components/Screen';
+import { colors } from '../../../theme';
+import { VideoLesson } from '../../videos/components/VideoLesson';
+import { useProgress } from '../hooks/useProgress';
+import { ItemActions } from './ItemActions';
+import { ItemEnding } from './ItemEnding';
+import { InformationNotice, ItemHeading } from './ItemHeading';
+import { Lessons } from './Lessons';
+import { Reader, useBlocks } from './Reader';
+import { Block } from './reader/Block';
+
+// A video's or a course's page: the player or the lessons, then whatever the author wrote.
+function MediaPage({ item, footer, children }) {
+  const blocks = useBlocks(item);
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.card }}>
+      <Screen>
+        <ItemHeading item={item} withCover={item.kind === 'course'} />
+        {children}
+        <View>
+          {blocks.map((_, index) => (
+            <Block key={index} blocks={blocks} index={index} />
+          ))}
+        </View>
+        <ItemActions item={item} />
+        <InformationNotice />
+        {footer}
+      </Screen>
+    </View>
+  );
+}
+
+// `startAt` overrides the saved place, for a link to the spot that a question was about.
+export function ItemView({ item, courseId, startAt }) {
+  const { progress, report, flush } = useProgress(item);
+  const playingAt = useRef(null);
+  useEffect(() => {
+    report({});
+    flush();
+  }, [report, flush]);
+
+  const position = () => playingAt.current ?? progress.position;
+  const footer = (
+    <ItemEnding item={item} courseId={courseId} progress={progress} position={position} />
+  );
+  if (item.kind === 'course') {
+    return (
+      <MediaPage item={item} footer={footer}>
+        <Lessons course={item} />
+      </MediaPage>
+    );
+  }
+  if (item.kind === 'video') {
+    const save = (update) => {
+      report(update);
+      flush({ quiet: true });
+    };
+    return (
+      <MediaPage item={item} footer={footer}>
+        <VideoLesson
+          item={{ ...item, progress }}
+          startAt={startAt}
+          onProgress={save}
+          onPosition={(second) => (playingAt.current = second)}
+        />
+      </MediaPage>
+    );
+  }
+  return (
+    <Reader
+      item={item}
+      startAt={startAt ?? progress.position}
+      report={report}
+      actions={<ItemActions item={item} />}
+      footer={footer}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { QueryState, readableData } from '../components/QueryState';
+import { Screen } from '../components/Screen';
+import { ItemView } from '../modules/content/components/ItemView';
+import { useItem } from '../modules/content/hooks/useItem';
+
+function Item({ id, courseId, position }) {
+  const query = useItem(id);
+  const item = readableData(query);
+  const startAt = Number(position) >= 0 ? Number(position) : undefined;
+  if (item) return <ItemView item={item} courseId={courseId} startAt={startAt} />;
+  return (
+    <Screen>
+      <QueryState query={query} />
+    </Screen>
+  );
+}
+
+// A link can change the id of a screen that is already open.
+export function ContentScreen({ route: { params } }) {
+  return <Item key={params.id} {...params} />;
+}
