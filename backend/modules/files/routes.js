@@ -6,6 +6,7 @@ import { MAX_FILE_BYTES } from '../../../domain/files.js';
 import { invalid, notFound } from '../../http/errors.js';
 import { attachment, id } from '../../http/schemas.js';
 import { DOCUMENT_TYPES } from './attachments.js';
+import { pumpRanges } from './pump.js';
 import { issueTicket, userOfTicket } from './tickets.js';
 
 const params = z.object({ key: id });
@@ -59,6 +60,7 @@ export default async function files(app) {
       schema: { params, querystring: z.object({ ticket: z.string().optional() }) },
       // The app's content policy would stop a browser's PDF viewer.
       helmet: { contentSecurityPolicy: false },
+      onSend: pumpRanges,
     },
     async (request, reply) => {
       const file = await readableFile(request);
