@@ -88,11 +88,12 @@ export function createMediaStore(app) {
     return false;
   }
 
-  async function removeUnused({ ownerId, before }) {
+  async function removeUnused({ ownerId, keys, before }) {
+    const chosen = (ownerId && ['ownerId', '=', ownerId]) ?? (keys && ['key', 'in', keys]);
     const removed = await app.write((trx) =>
       trx
         .deleteFrom('files')
-        .where(...(ownerId ? ['ownerId', '=', ownerId] : ['createdAt', '<', before]))
+        .where(...(chosen ?? ['createdAt', '<', before]))
         .where(({ not, exists, selectFrom }) =>
           not(exists(selectFrom('fileUses').select('useId').whereRef('fileKey', '=', 'files.key'))),
         )

@@ -44,3 +44,8 @@ export async function signOut() {
   api.post('/auth/sign-out').catch(() => {});
   await leaveDevice();
 }
+
+export async function deleteAccount() {
+  await api.delete('/me');
+  await leaveDevice({ accountDeleted: true });
+}

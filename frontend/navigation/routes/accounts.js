@@ -1,3 +1,4 @@
+import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
 import { EditProfileScreen } from '../../screens/EditProfileScreen';
 import { MeScreen } from '../../screens/MeScreen';
 import { TermsScreen } from '../../screens/TermsScreen';
@@ -17,6 +18,13 @@ export const accountsRoutes = [
     path: 'terms',
     title: 'Disclaimer and privacy',
     component: TermsScreen,
+    duringSetUp: true,
+  },
+  {
+    name: 'DeleteAccount',
+    path: 'me/delete',
+    title: 'Delete account',
+    component: DeleteAccountScreen,
     duringSetUp: true,
   },
 ];
