@@ -1,1 +1,11 @@
-export const moderationRoutes = [];
+import { ReportsScreen } from '../../screens/ReportsScreen';
+
+export const moderationRoutes = [
+  {
+    name: 'Reports',
+    path: 'reports',
+    title: 'Reported posts',
+    component: ReportsScreen,
+    roles: ['moderator'],
+  },
+];

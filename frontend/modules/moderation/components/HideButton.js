@@ -1,0 +1,13 @@
+import { ActionButton } from '../../../components/ActionButton';
+import { decideOnPost } from '../../../services/moderation';
+
+export function HideButton({ target, label = 'Hide now' }) {
+  return (
+    <ActionButton
+      variant="danger"
+      icon="visibility-off"
+      label={label}
+      action={() => decideOnPost(target, true)}
+    />
+  );
+}
