@@ -4,7 +4,9 @@ const hasCode = (error, pattern) => pattern.test(error.code ?? '');
 export const isUniqueViolation = (error) =>
   hasCode(error, /^(23505|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/);
 
-export const isDiskFull = (error) => hasCode(error, /^(53100|SQLITE_FULL|ENOSPC|EDQUOT|EFBIG)$/);
+// SQLite reports a spent quota as a failed write.
+export const isDiskFull = (error) =>
+  hasCode(error, /^(53100|SQLITE_(FULL|IOERR_WRITE|IOERR_SHMSIZE)|ENOSPC|EDQUOT|EFBIG)$/);
 
 // pg gives a broken connection no code, only a message.
 export const isDatabaseDown = (error) =>

@@ -26,7 +26,14 @@ class PreparingClient extends pg.Client {
 }
 
 export async function openPostgres(connectionString, context) {
-  const connection = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const connection = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A process that freezes must not hold a patient's lock for ever.
+    idle_in_transaction_session_timeout: 60_000,
+  };
   const pool = new pg.Pool({ ...connection, max: POOL_SIZE, Client: PreparingClient });
   // A dropped connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
