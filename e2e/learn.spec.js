@@ -149,12 +149,15 @@ test('a tagged item appears under its curve, and below the seek-care banner', as
   await expect(card(page, 'About weight')).toBeVisible();
 });
 
-test('"I have a question" carries the item and the place to its author', async ({ open }) => {
+test('a question carries the item and the place to its author', async ({ open }) => {
   const { patient, doctor } = await boundPair();
   const { id } = await publishItem(doctor, { body: longBody });
+  await patient.must.put(`/content/${id}/progress`, { position: 12, at: new Date() });
   const page = await open(patient, `/learn/${id}`);
+  const params = () => Object.fromEntries(new URL(page.url()).searchParams);
+  await button(page, 'Ask here').click();
+  await expect.poll(params).toEqual({ doctorId: doctor.id, contentId: id, contentPosition: '12' });
+  await button(page, 'Back').click();
   await button(page, 'I have a question').click();
-  await expect(page).toHaveURL(/contentPosition=\d+/);
-  const params = Object.fromEntries(new URL(page.url()).searchParams);
-  expect(params).toMatchObject({ doctorId: doctor.id, contentId: id });
+  await expect.poll(params).toMatchObject({ doctorId: doctor.id, contentId: id });
 });

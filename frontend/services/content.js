@@ -9,5 +9,5 @@ export const unreadQuery = () => oneQuery('/content/unread');
 
 export function setSaved(id, saved) {
   requireConnection(saved ? 'Saving' : 'Removing');
-  return change(saved ? 'put' : 'delete', `/content/${id}/saved`);
+  return change(saved ? 'put' : 'delete', `/content/${id}/saved`, {});
 }

@@ -57,7 +57,7 @@ export function queueProgress(item, { quiet }) {
 
 export function markUnderstood(item) {
   const meta = { at: new Date().toISOString() };
-  return enqueue({ lane: LANE, method: 'put', url: understoodUrl(item), meta });
+  return enqueue({ lane: LANE, method: 'put', url: understoodUrl(item), data: {}, meta });
 }
 
 // Progress is refused only when its item has been taken down, which leaves nothing to correct.

@@ -11,15 +11,8 @@ import { copiesQuery } from '../../../services/savedCopies';
 import { useUser } from '../../../services/session';
 import { ReportButton } from '../../moderation/components/ReportButton';
 
-function Understanding({ item, progress, position }) {
-  const go = useGo();
+function Understanding({ item, progress, onAsk }) {
   const seenByDoctor = useUser().adviser?.id === item.authorId;
-  const ask = () =>
-    go.to('ConsultationRequest', {
-      doctorId: item.authorId,
-      contentId: item.id,
-      contentPosition: Math.floor(position()),
-    });
   return (
     <Card inset title="Was this clear?">
       {progress.understoodAt ? (
@@ -27,8 +20,8 @@ function Understanding({ item, progress, position }) {
       ) : (
         <ActionButton icon="check" label="I understand" action={() => markUnderstood(item)} />
       )}
-      {item.author.isDoctor && (
-        <Button variant="outlined" icon="help-outline" label="I have a question" onPress={ask} />
+      {onAsk && (
+        <Button variant="outlined" icon="help-outline" label="I have a question" onPress={onAsk} />
       )}
       {seenByDoctor && <Text variant="muted">Your doctor sees your progress and your answer.</Text>}
     </Card>
@@ -55,7 +48,6 @@ function NextLesson({ item, courseId }) {
   );
 }
 
-// `position` is a function, read when the patient asks.
 export function ItemEnding({ item, courseId, ...props }) {
   const user = useUser();
   const go = useGo();

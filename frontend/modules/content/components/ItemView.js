@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Screen } from '../../../components/Screen';
 import { colors } from '../../../theme';
 import { VideoLesson } from '../../videos/components/VideoLesson';
+import { useAskAuthor } from '../hooks/useAskAuthor';
 import { useProgress } from '../hooks/useProgress';
 import { ItemActions } from './ItemActions';
 import { ItemEnding } from './ItemEnding';
@@ -41,10 +42,9 @@ export function ItemView({ item, courseId, startAt }) {
     flush();
   }, [report, flush]);
 
-  const position = () => playingAt.current ?? progress.position;
-  const footer = (
-    <ItemEnding item={item} courseId={courseId} progress={progress} position={position} />
-  );
+  const askAt = useAskAuthor(item);
+  const ask = askAt && (() => askAt(playingAt.current ?? progress.position));
+  const footer = <ItemEnding item={item} courseId={courseId} progress={progress} onAsk={ask} />;
   if (item.kind === 'course') {
     return (
       <MediaPage item={item} footer={footer}>
@@ -72,7 +72,9 @@ export function ItemView({ item, courseId, startAt }) {
     <Reader
       item={item}
       startAt={startAt ?? progress.position}
+      startLabel={startAt === undefined ? 'You were here' : 'The question is about this'}
       report={report}
+      onAsk={askAt}
       actions={<ItemActions item={item} />}
       footer={footer}
     />

@@ -27,7 +27,8 @@ export function useBlocks({ kind, keyPoints, body, whatToDo }) {
 }
 
 // Fills its parent and scrolls. Given only an `item`, even an unsaved one, it is a preview.
-export function Reader({ item, startAt = 0, report = untracked, actions, footer }) {
+export function Reader(props) {
+  const { item, startAt = 0, startLabel, report = untracked, onAsk, actions, footer } = props;
   const blocks = useBlocks(item);
   const minutes = useMemo(() => readingMinutes(blocks), [blocks]);
   const { place, voice, resumedAt, scrollProps } = useReading(blocks, startAt, report);
@@ -54,7 +55,7 @@ export function Reader({ item, startAt = 0, report = untracked, actions, footer 
             {index === resumedAt && (
               <Row wrap spread>
                 <View>
-                  <Badge icon="history" label="You were here" />
+                  <Badge icon="history" label={startLabel} />
                 </View>
                 <Button variant="text" label="Start again" onPress={() => place.goTo(TOP)} />
               </Row>
@@ -75,6 +76,7 @@ export function Reader({ item, startAt = 0, report = untracked, actions, footer 
       <ReaderBar
         voice={voice}
         onListen={() => voice.start(place.index())}
+        onAsk={onAsk && (() => onAsk(place.index()))}
         onTextSize={() => setDialog('size')}
         onContents={() => setDialog('contents')}
       />

@@ -9,7 +9,7 @@ import {
   useSeen,
 } from '../../../services/contentProgress';
 import { useOutbox } from '../../../services/outbox';
-import { useSession } from '../../../services/session';
+import { currentUser, useSession } from '../../../services/session';
 
 const SAVE_DELAY_MS = { video: 5000, other: 1500 };
 
@@ -45,8 +45,8 @@ export function useProgressReporter(item) {
       queueProgress(latest.current, { quiet }).catch(() => {});
     }
     function report(update) {
-      // An author's preview leaves no trace.
-      if (!latest.current.publishedAt) return;
+      // Only patients learn here; an author's or a moderator's look leaves no trace.
+      if (currentUser().role !== 'patient' || !latest.current.publishedAt) return;
       noteProgress(latest.current, update);
       reported = true;
       const delay = SAVE_DELAY_MS[latest.current.kind] ?? SAVE_DELAY_MS.other;

@@ -11,7 +11,10 @@ export const BODY_SIZE = 18;
 export function Prose({ spans, larger = 0, style, ...props }) {
   const size = useReaderSettings((settings) => settings.size);
   return (
-    <Text {...props} style={[textSize(BODY_SIZE * size + larger, larger > 0 ? 1.3 : 1.55), style]}>
+    <Text
+      {...props}
+      style={[textSize(BODY_SIZE * size + larger, larger > 0 ? 1.3 : 1.55), styles.prose, style]}
+    >
       {spans.map(({ text, bold, italic, href, pictureKey }, index) =>
         pictureKey ? null : (
           <Span
@@ -28,6 +31,8 @@ export function Prose({ spans, larger = 0, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  // On web, a row would otherwise be as wide as its longest word.
+  prose: { minWidth: 0 },
   bold: { fontWeight: '700' },
   italic: { fontStyle: 'italic' },
   link: { color: colors.primary, textDecorationLine: 'underline' },

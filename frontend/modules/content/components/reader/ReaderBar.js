@@ -7,7 +7,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { colors, space, useTextScale, widths } from '../../../../theme';
 import { useReaderSettings, VOICE_SPEEDS } from '../../hooks/useReaderSettings';
 
-// With large text, three words would take half of a small screen, so only the icons remain.
+// With large text, the words would take half of a small screen, so only the icons remain.
 function Tool({ icon, label, onPress }) {
   const withWord = useTextScale() < 1.5;
   return (
@@ -34,14 +34,15 @@ function listeningTools(voice, speed) {
   ];
 }
 
-export function ReaderBar({ voice, onListen, onTextSize, onContents }) {
+export function ReaderBar({ voice, onListen, onTextSize, onContents, onAsk }) {
   const { bottom } = useSafeAreaInsets();
   const speed = useReaderSettings((settings) => settings.speed);
   const readingTools = [
     { icon: 'volume-up', label: 'Read aloud', onPress: onListen },
     { icon: 'format-size', label: 'Text size', onPress: onTextSize },
     { icon: 'toc', label: 'Contents', onPress: onContents },
-  ];
+    onAsk && { icon: 'help-outline', label: 'Ask here', onPress: onAsk },
+  ].filter(Boolean);
   const tools = voice.index === null ? readingTools : listeningTools(voice, speed);
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
