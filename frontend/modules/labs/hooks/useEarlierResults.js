@@ -1,0 +1,20 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { labReportsQuery, labTestsQuery } from '../../../services/labs';
+import { itemsOf } from '../../../services/queries';
+
+/** What the form draws from the patient's other reports. Offline, it is what the phone holds. */
+export function useEarlierResults(editedId) {
+  const reports = itemsOf(useInfiniteQuery(labReportsQuery()).data).filter(
+    ({ id }) => id !== editedId,
+  );
+  const tests = itemsOf(useInfiniteQuery(labTestsQuery()).data);
+  return {
+    lastReport: reports.find(({ items }) => items.length > 0),
+    lastUnitOf: (code) => tests.find(({ testKey }) => testKey === code)?.latest.typed.unit,
+    creatinineHistory: [...reports]
+      .reverse()
+      .flatMap(({ date, items }) =>
+        items.filter(({ code }) => code === 'creatinine').map((item) => ({ ...item, date })),
+      ),
+  };
+}

@@ -1,0 +1,61 @@
+import { useRef, useState } from 'react';
+import { readLabReport } from '../../../../domain/labReport.js';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useSaveForm } from '../../../hooks/useSaveForm';
+import { useGo } from '../../../navigation/useGo';
+import { requireConnection } from '../../../services/connection';
+import { today } from '../../../services/dates';
+import { uploadAll } from '../../../services/files';
+import { newId } from '../../../services/ids';
+import { addLabReport, editLabReport } from '../../../services/labs';
+import { questionAbout, valuesOf } from '../formValues';
+
+function read({ attachments, ...values }) {
+  const attachmentKeys = attachments.map((file) => file.key ?? file.uri);
+  return readLabReport({ ...values, attachmentKeys }, today());
+}
+
+export function useReportForm(stored) {
+  const go = useGo();
+  const [id] = useState(() => stored?.id ?? newId());
+  const [question, setQuestion] = useState(null);
+  const triedBefore = useRef(false);
+
+  async function save(values) {
+    requireConnection('Saving a lab report');
+    const report = { ...read(values).report, attachmentKeys: await uploadAll(values.attachments) };
+    if (stored) return editLabReport(id, report);
+    // A try that timed out may have been stored, and a repeat would ignore what has changed since.
+    const isRepeat = triedBefore.current;
+    triedBefore.current = true;
+    const saved = await addLabReport({ ...report, id });
+    return isRepeat ? editLabReport(id, report) : saved;
+  }
+
+  const form = useSaveForm({
+    defaultValues: valuesOf(stored),
+    validate: (values) => read(values).fields,
+    save,
+    onSaved: () => go.backTo('LabReport', { id, saved: Date.now() }),
+  });
+  useLeaveGuard(form.hasUnsaved);
+
+  function askThenSave() {
+    const questions = form.getValues('items').map(questionAbout);
+    const row = questions.findIndex(Boolean);
+    setQuestion(row === -1 ? null : { ...questions[row], row });
+    if (row === -1) form.submit();
+  }
+
+  function answer(changes) {
+    for (const [name, value] of Object.entries(changes)) {
+      form.setValue(`items.${question.row}.${name}`, value, { shouldDirty: true });
+    }
+    askThenSave();
+  }
+
+  return {
+    form: { ...form, submit: askThenSave },
+    question: question && { ...question, onAnswer: answer, onClose: () => setQuestion(null) },
+  };
+}

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { Notice } from '../components/Notice';
+import { QueryState } from '../components/QueryState';
+import { Screen } from '../components/Screen';
+import { AlertBanner } from '../modules/alerts/components/AlertBanner';
+import { LabReportView } from '../modules/labs/components/LabReportView';
+import { ReportActions } from '../modules/labs/components/ReportActions';
+import { useGo } from '../navigation/useGo';
+import { labReportQuery } from '../services/labs';
+import { useUser } from '../services/session';
+
+export function LabReportScreen({
+  route: {
+    params: { id, saved },
+  },
+}) {
+  const go = useGo();
+  const isOwn = useUser().role === 'patient';
+  const query = useQuery(labReportQuery(id));
+  const openTrend = (code) =>
+    go.to('LabTrend', isOwn ? { code } : { code, patientId: query.data.patientId });
+
+  return (
+    // A save starts again from the top, where any warning is.
+    <Screen key={saved}>
+      {isOwn && <AlertBanner />}
+      {Boolean(saved) && <Notice icon="cloud-done" message="Your report is saved." />}
+      <QueryState query={query}>
+        {(report) => (
+          <>
+            <LabReportView report={report} onOpenTrend={openTrend} />
+            {isOwn && <ReportActions report={report} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
