@@ -1,9 +1,10 @@
 // The rules for a lab report, for the form and the server. Numbers may arrive as typed text.
+import { MAX_ATTACHMENTS } from './files.js';
 import { labTest } from './labCatalog.js';
 import { findUnit, unitsOf } from './labUnits.js';
 import { readDecimal, readLabValue } from './numbers.js';
 
-export const LAB_LIMITS = { items: 60, attachments: 9, hospital: 120, name: 80, unit: 24 };
+export const LAB_LIMITS = { items: 60, hospital: 120, name: 80, unit: 24 };
 const LARGEST_VALUE = 1e9;
 const EARLIEST_DATE = '1950-01-01';
 
@@ -82,8 +83,7 @@ export function readLabReport(typed, latestDate) {
     date: dateProblem(typed.date, latestDate),
     hospital: tooLong(hospital, LAB_LIMITS.hospital),
     attachmentKeys:
-      attachmentKeys.length > LAB_LIMITS.attachments &&
-      `A report holds at most ${LAB_LIMITS.attachments} files.`,
+      attachmentKeys.length > MAX_ATTACHMENTS && `A report holds at most ${MAX_ATTACHMENTS} files.`,
     items: itemCountProblem(results, attachmentKeys),
   });
   results.forEach((result, index) => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '../components/Button';
 import { Chips } from '../components/Chips';
 import { PagedList } from '../components/PagedList';
+import { readableData } from '../components/QueryState';
 import { AlertBanner } from '../modules/alerts/components/AlertBanner';
 import { ReportCard } from '../modules/labs/components/ReportCard';
 import { TestCard } from '../modules/labs/components/TestCard';
@@ -10,7 +11,6 @@ import { inCatalogOrder } from '../modules/labs/testSearch';
 import { useGo } from '../navigation/useGo';
 import { labReportsQuery, labTestsQuery } from '../services/labs';
 import { itemsOf } from '../services/queries';
-import { readableData } from '../components/QueryState';
 
 const VIEWS = [
   { value: 'reports', label: 'Reports', icon: 'description' },

@@ -52,6 +52,7 @@ export function ItemFields({ form, path, initial, lastUnitOf, onRemove, onNext, 
           inputMode="decimal"
           autoComplete="off"
           enterKeyHint="next"
+          submitBehavior="submit"
           suffix={row.unit}
           onSubmitEditing={onNext}
         />

@@ -44,6 +44,6 @@ export function useWarnings({ form, stored, creatinineHistory, isSending }) {
     const verdict = verdicts[readable.indexOf(item)];
     return verdict.level === 'none'
       ? null
-      : { ...verdict, measuredAt: date, pastResult, unsent: true };
+      : { ...verdict, measuredAt: pastResult ? date : null, pastResult, unsent: true };
   });
 }
