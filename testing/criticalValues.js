@@ -1,15 +1,9 @@
-const DAY_MS = 86_400_000;
+import { bp, hoursAgo } from './readings.js';
 
-export const daysAgo = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
+export const daysAgo = (days) => hoursAgo(24 * days);
 
 /** A body for POST /vitals that is critical unless `changes` say otherwise. */
-export const highPressure = (changes) => ({
-  type: 'bp',
-  systolic: 190,
-  diastolic: 100,
-  measuredAt: daysAgo(0),
-  ...changes,
-});
+export const highPressure = (changes) => ({ ...bp(190, 100), ...changes });
 
 export const potassiumReport = (value, changes) => ({
   date: daysAgo(0).slice(0, 10),
