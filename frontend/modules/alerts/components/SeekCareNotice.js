@@ -10,7 +10,7 @@ import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useUser } from '../../../services/session';
-import { colors, tones } from '../../../theme';
+import { colors, tones, useTextScale } from '../../../theme';
 import { AlertMarks } from './AlertMarks';
 import { measuredText } from '../wording';
 
@@ -18,10 +18,11 @@ import { measuredText } from '../wording';
 // sent, `{ summary, emergency, unsent: true }`. Children go at the foot.
 export function SeekCareNotice({ alert, children }) {
   const status = deliveryStatus(alert, Boolean(useUser().adviser));
+  const largeText = useTextScale() >= 1.5;
   return (
     <Notice tone="critical" title={SEEK_CARE}>
       {needsEmergencyCare(alert) && (
-        <Text variant="title" color={tones.critical.color}>
+        <Text variant={largeText ? 'strong' : 'title'} color={tones.critical.color}>
           {EMERGENCY}
         </Text>
       )}
