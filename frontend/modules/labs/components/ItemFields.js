@@ -10,6 +10,7 @@ import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useTextScale } from '../../../theme';
 import { ItemDetails } from './ItemDetails';
 import { OwnTestFields } from './OwnTestFields';
 
@@ -17,6 +18,8 @@ import { OwnTestFields } from './OwnTestFields';
 export function ItemFields({ form, path, initial, lastUnitOf, onRemove, onNext, children }) {
   const row = useWatch({ control: form.control, name: path }) ?? initial;
   const [opened, setOpened] = useState(Boolean(initial.sign));
+  // Beside large text, a long unit would leave no room for the number.
+  const largeText = useTextScale() >= 1.5;
   const errors = get(form.formState.errors, path);
   if (!opened && (errors?.refLow || errors?.refHigh)) setOpened(true);
 
@@ -53,7 +56,7 @@ export function ItemFields({ form, path, initial, lastUnitOf, onRemove, onNext, 
           autoComplete="off"
           enterKeyHint="next"
           submitBehavior="submit"
-          suffix={row.unit}
+          {...(largeText ? { hint: row.unit } : { suffix: row.unit })}
           onSubmitEditing={onNext}
         />
       </Stack>
