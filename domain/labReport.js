@@ -1,4 +1,5 @@
 // The rules for a lab report, for the form and the server. Numbers may arrive as typed text.
+import { withoutBlanks } from './fields.js';
 import { MAX_ATTACHMENTS } from './files.js';
 import { labTest } from './labCatalog.js';
 import { findUnit, unitsOf } from './labUnits.js';
@@ -7,9 +8,6 @@ import { readDecimal, readLabValue } from './numbers.js';
 export const LAB_LIMITS = { items: 60, hospital: 120, name: 80, unit: 24 };
 const LARGEST_VALUE = 1e9;
 const EARLIEST_DATE = '1950-01-01';
-
-const withoutBlanks = (fields) =>
-  Object.fromEntries(Object.entries(fields).filter(([, sentence]) => sentence));
 
 const tooLong = (text, limit) => text?.length > limit && `Use at most ${limit} characters.`;
 

@@ -68,19 +68,29 @@ function bandOf(testKey, rows, patient) {
   return standardRange(lastPrinted ?? { code: testKey }, patient.sex);
 }
 
+function toPoint({ date, sign, level, standardValue, value: typedValue }) {
+  const value = standardValue ?? typedValue;
+  return {
+    date,
+    sign,
+    value,
+    critical: level === 'critical',
+    time: Date.parse(date),
+    values: [value],
+  };
+}
+
 export async function loadSeries(db, patient, testKey) {
   const rows = await rowsOfTest(db, patient, testKey).orderBy('sequence').execute();
-  const results = toResults(testKey, rows, patient);
-  const points = results.map((result) => ({
-    ...result,
-    time: Date.parse(result.date),
-    values: [result.value],
-  }));
+  // Placing a result in its range is the costly step, and only the last two need it.
+  const plotted = isCalculated(testKey) ? toResults(testKey, rows, patient) : rows;
+  const lastTwo = plotted.slice(-2);
+  const points = plotted.map(toPoint);
   return {
-    ...summaryOf(testKey, results),
+    ...summaryOf(testKey, isCalculated(testKey) ? lastTwo : toResults(testKey, lastTwo, patient)),
     range: bandOf(testKey, rows, patient),
-    count: results.length,
-    statistics: summariseResults(results),
+    count: points.length,
+    statistics: summariseResults(points),
     points: thinSeries(points, MOST_POINTS),
   };
 }
