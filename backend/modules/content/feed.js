@@ -59,7 +59,10 @@ export async function listContent(db, user, filters) {
       eb.selectFrom('contentTags').select('tag').where('tag', '=', filters.tag);
     query = query.where((eb) => eb.exists(tagged(eb).whereRef('contentId', '=', 'content.id')));
   }
-  if (filters.q) query = query.where(containsWords(['searchText'], filters.q.normalize('NFKC')));
+  if (filters.q) {
+    const words = filters.q.normalize('NFKC');
+    query = query.where(containsWords(['searchText'], words, { storedInLowerCase: true }));
+  }
 
   const { items, nextCursor } = await paginate(query, filters, [order, 'content.id']);
   return { items: await toCards(db, user, items), nextCursor };
