@@ -137,16 +137,16 @@ test('a saved article reads offline with its picture, and the answer syncs later
 
 test('a tagged item appears under its curve, and below the seek-care banner', async ({ open }) => {
   const { patient, doctor } = await boundPair();
-  await publishItem(doctor, { title: 'High readings', tags: ['bp'] });
+  await publishItem(doctor, { title: 'High readings', tags: ['potassium'] });
   await publishItem(doctor, { title: 'About weight', tags: ['weight'] });
-  const reading = { type: 'bp', systolic: 190, diastolic: 100, measuredAt: new Date() };
-  await patient.must.post('/vitals', reading);
-  const page = await open(patient, '/health');
+  const items = [{ code: 'potassium', value: 6.4, unit: 'mmol/L' }];
+  await patient.must.post('/labs', { date: new Date().toISOString().slice(0, 10), items });
+  const page = await open(patient, '/labs');
   const related = await card(page, 'High readings').boundingBox();
   expect(related.y).toBeGreaterThan((await text(page, 'Seek care promptly').boundingBox()).y);
   await expect(card(page, 'About weight')).toHaveCount(0);
-  await page.goto('/app/trends?type=weight');
-  await expect(card(page, 'About weight')).toBeVisible();
+  await page.goto('/app/lab-tests/potassium');
+  await expect(card(page, 'High readings')).toBeVisible();
 });
 
 test('a question carries the item and the place to its author', async ({ open }) => {
