@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addLabReport, consult, publishItem, say } from '../../testing/posts.js';
+import { readyVideo } from './support/fullAccounts.js';
 import { testServer } from './support/server.js';
 
 const { people } = await testServer();
@@ -165,4 +166,19 @@ test('a question about an item follows its author, carries the place and marks i
 
   await doctor.must.delete(`/content/${contentId}`);
   assert.equal((await patient.must.get(pathOf(thread))).contentId, null);
+});
+
+test('a question about a video carries the second and the caption spoken there', async () => {
+  const [patient, doctor] = await pair();
+  const { id } = await publishItem(doctor, { kind: 'video', videoKey: await readyVideo(doctor) });
+  const bytes =
+    'WEBVTT\n\n00:00.000 --> 00:00.900\nSit down.\n\n00:01.000 --> 00:01.900\nRest your arm.\n';
+  await doctor.must.upload({
+    path: `/content/${id}/captions`,
+    method: 'PUT',
+    name: 'a.vtt',
+    bytes,
+  });
+  const thread = await consult(patient, doctor, { contentId: id, contentPosition: 1.4 });
+  assert.deepEqual([thread.contentPosition, thread.contentQuote], [1, 'Rest your arm.']);
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ask, consult, say } from '../../testing/posts.js';
+import { openLink } from '../navigation/links';
 import { openAppAs, people, phone, setOnline, tap, type } from '../testing/app';
 
 test('a message waits out being offline, and the doctor’s reply arrives with its label', async () => {
@@ -18,6 +19,19 @@ test('a message waits out being offline, and the doctor’s reply arrives with i
   await say(doctor, thread, 'Please come in today.');
   await screen.findByText('Please come in today.');
   expect(screen.getByText('Online advice does not replace an in-person visit')).toBeOnTheScreen();
+});
+
+test('a link to another consultation leaves a half-written message in place', async () => {
+  const [patient, doctor] = [await people.patient(), await people.doctor()];
+  const first = await consult(patient, doctor);
+  const second = await consult(patient, doctor, { question: 'May I travel?' });
+  await openAppAs(patient, `/consultations/${first.id}`);
+  await type('Your message', 'Half a thought');
+  act(() => openLink(`/consultations/${second.id}`));
+  await screen.findByText('May I travel?');
+
+  await tap('Back');
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
 test('a patient answers a community question and reports it', async () => {

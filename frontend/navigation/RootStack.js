@@ -23,8 +23,8 @@ const documentTitle = {
   formatter: (options) => [options?.title, 'Kidney Care'].filter(Boolean).join(' · '),
 };
 
-const screenFor = ({ name, title, component }) => (
-  <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+const screenFor = ({ name, getId, title, component }) => (
+  <Stack.Screen key={name} name={name} getId={getId} component={component} options={{ title }} />
 );
 
 // Without linking, so that the address that was opened is still there after set-up.

@@ -6,7 +6,7 @@ import { consultationQuery } from '../services/consultations';
 export function ConsultationScreen({ route }) {
   return (
     <RecordScreen query={useQuery(consultationQuery(route.params.id))}>
-      {(consultation) => <Thread key={consultation.id} consultation={consultation} />}
+      {(consultation) => <Thread consultation={consultation} />}
     </RecordScreen>
   );
 }

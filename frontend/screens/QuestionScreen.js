@@ -6,7 +6,7 @@ import { questionQuery } from '../services/questions';
 export function QuestionScreen({ route }) {
   return (
     <RecordScreen query={useQuery(questionQuery(route.params.id))}>
-      {(question) => <Discussion key={question.id} question={question} />}
+      {(question) => <Discussion question={question} />}
     </RecordScreen>
   );
 }

@@ -14,7 +14,7 @@ import { clip } from './videos.js';
 const day = (offset) => nowIso(offset * 86_400_000).slice(0, 10);
 const fileOf = async (person) => (await person.must.upload()).key;
 
-async function readyVideo(doctor) {
+export async function readyVideo(doctor) {
   const { key } = await doctor.must.upload(clip('index-first.mp4'));
   await eventually(async () => (await doctor.must.get(`/videos/${key}`)).state === 'ready', 60_000);
   return key;

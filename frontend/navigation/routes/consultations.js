@@ -24,6 +24,8 @@ export const consultationsRoutes = [
     path: 'consultations/:id',
     title: 'Consultation',
     component: ConsultationScreen,
+    // A link to another one opens on top, so that a half-written reply is not replaced.
+    getId: ({ params }) => params.id,
     roles,
   },
 ];

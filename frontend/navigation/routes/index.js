@@ -15,7 +15,7 @@ import { verificationsRoutes } from './verifications';
 import { vitalsRoutes } from './vitals';
 import { workspaceRoutes } from './workspace';
 
-// Each is { name, path, title, component, roles?, duringSetUp? }.
+// Each is { name, path, title, component, roles?, duringSetUp?, getId? }.
 const ROUTES = [
   ...accountsRoutes,
   ...alertsRoutes,

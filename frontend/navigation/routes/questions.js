@@ -11,5 +11,11 @@ export const questionsRoutes = [
     component: QuestionFormScreen,
     roles: ['patient'],
   },
-  { name: 'Question', path: 'questions/:id', title: 'Question', component: QuestionScreen },
+  {
+    name: 'Question',
+    path: 'questions/:id',
+    title: 'Question',
+    component: QuestionScreen,
+    getId: ({ params }) => params.id,
+  },
 ];

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { useUser } from '../../../services/session';
@@ -12,7 +13,7 @@ export function PostFooter({ targetType, post, children }) {
   }
   return (
     <Row wrap spread>
-      {children}
+      <View style={{ maxWidth: '100%' }}>{children}</View>
       {!isOwn && <ReportButton targetType={targetType} targetId={post.id} />}
     </Row>
   );
