@@ -1,10 +1,16 @@
+import { statSync } from 'node:fs';
 import { Conversion, FilePathTarget, Mp4OutputFormat, Output } from 'mediabunny';
 import { withVideo } from './probe.js';
 import { DAMAGED, VideoRefusal } from './refusal.js';
 
+// Reserving room for the index needs no memory, but leaves a gap of several times its size. Players
+// skip a large gap and download a small one, so small files are laid out exactly, in memory.
+const IN_MEMORY_BYTES = 48 * 2 ** 20;
+
 // Copies the picture and sound into a new MP4 with its index first. Tags and every other track
 // are left behind, since phones write the filming location into both.
 export function remux(source, target) {
+  const fastStart = statSync(source).size <= IN_MEMORY_BYTES ? 'in-memory' : 'reserve';
   return withVideo(source, async (input) => {
     const exactCount = async (track) => ({
       maximumPacketCount: (await track.computePacketStats()).packetCount,
@@ -12,7 +18,7 @@ export function remux(source, target) {
     const conversion = await Conversion.init({
       input,
       output: new Output({
-        format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+        format: new Mp4OutputFormat({ fastStart }),
         target: new FilePathTarget(target),
       }),
       tracks: 'primary',
