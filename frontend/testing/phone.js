@@ -16,6 +16,9 @@ export async function resetPhone() {
     shown: [],
     scheduled: new Map(),
     files: new Map(),
+    freeBytes: 2 ** 33,
+    halfway: null,
+    player: null,
   });
   await AsyncStorage.clear();
 }

@@ -1,5 +1,14 @@
 import { Buffer } from 'node:buffer';
+import { clientFor } from '../../../testing/client.js';
 import { phone } from '../phone';
+
+const halfway = (signal) =>
+  new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new Error('The operation was aborted.')));
+    Promise.resolve(phone.halfway?.()).then(resolve, reject);
+  });
+
+export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
 // phone.files maps a URI to a Buffer. A folder exists while it holds a file.
 class Entry {
@@ -12,12 +21,29 @@ class Entry {
 }
 
 export class File extends Entry {
-  static async downloadFileAsync(url, file, { headers, idempotent } = {}) {
+  static async downloadFileAsync(url, file, { headers, idempotent, signal, onProgress } = {}) {
     if (!phone.online) throw new Error('Unable to download a file');
     if (file.exists && !idempotent) throw new Error('Destination already exists');
     const { data } = await require('axios').get(url, { headers, responseType: 'arraybuffer' });
+    // As on Android, the destination fills as the bytes arrive. `phone.halfway` can hold or cut it.
+    file.write(data.subarray(0, data.length / 2));
+    onProgress?.({ bytesWritten: file.size, totalBytes: data.length });
+    await halfway(signal);
     file.write(data);
     return file;
+  }
+  async upload(url, { headers, fieldName, signal, onProgress }) {
+    onProgress({ bytesSent: this.size / 2, totalBytes: this.size });
+    await halfway(signal);
+    if (fieldName !== 'file') throw new Error('The server reads the field "file"');
+    const { origin, pathname: path } = new URL(url);
+    const client = clientFor(origin, headers.Authorization.replace('Bearer ', ''));
+    const { status, body } = await client.upload({
+      path,
+      name: this.name,
+      bytes: phone.files.get(this.uri),
+    });
+    return { status, body: JSON.stringify(body) };
   }
   get exists() {
     return phone.files.has(this.uri);
@@ -74,4 +100,7 @@ export class Directory extends Entry {
 export const Paths = {
   document: new Directory('file:///documents'),
   cache: new Directory('file:///cache'),
+  get availableDiskSpace() {
+    return phone.freeBytes;
+  },
 };
