@@ -1,6 +1,6 @@
 import { backoffDelay } from '../../services/backoff';
 import { onOnline } from '../../services/connection';
-import { playableSource } from '../../services/videoTransport';
+import { videoSource } from '../../services/videoSource';
 
 const STALL_MS = 8000;
 const MAX_FAILURES = 5;
@@ -29,7 +29,7 @@ export function createSourceKeeper(videoKey, { getState, setState }, dropPlayer)
     stalledMs = playedSeconds = 0;
     setState(({ trouble }) => ({ loading: true, trouble: trouble?.final ? null : trouble }));
     try {
-      const source = await playableSource(videoKey);
+      const source = await videoSource(videoKey);
       // expo-video makes a new player only for a source that differs.
       if (mine === attempt) setState({ source: { ...source, attempt }, trouble: null });
     } catch (error) {

@@ -12,6 +12,7 @@ import { notificationsRoutes } from './notifications';
 import { questionsRoutes } from './questions';
 import { scheduleRoutes } from './schedule';
 import { verificationsRoutes } from './verifications';
+import { videosRoutes } from './videos';
 import { vitalsRoutes } from './vitals';
 import { workspaceRoutes } from './workspace';
 
@@ -31,6 +32,7 @@ const ROUTES = [
   ...questionsRoutes,
   ...scheduleRoutes,
   ...verificationsRoutes,
+  ...videosRoutes,
   ...vitalsRoutes,
   ...workspaceRoutes,
 ];

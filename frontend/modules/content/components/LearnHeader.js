@@ -5,6 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useGo } from '../../../navigation/useGo';
 import { useOnline } from '../../../services/connection';
+import { DownloadsLink } from '../../videos/components/Downloads';
 import { useProgressOf } from '../hooks/useProgress';
 import { AdviserWelcome, NoAdviser } from './AdviserWelcome';
 import { LearnFilters } from './LearnFilters';
@@ -25,6 +26,7 @@ export function LearnHeader(learn) {
     <>
       {adviser ? <AdviserWelcome adviser={adviser} /> : <NoAdviser />}
       <LearnFilters {...learn} />
+      <DownloadsLink />
       {!online && !filters.saved && (
         <Notice icon="bookmark" message="What you have saved can be read without a connection.">
           <Button variant="outlined" label="Show saved" onPress={() => choose({ saved: true })} />

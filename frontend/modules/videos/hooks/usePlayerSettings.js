@@ -1,22 +1,11 @@
-import { useEffect, useState } from 'react';
-import { userStorage } from '../../../services/userStorage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
-const DEFAULTS = { speed: 1, captions: true };
-
-// Storage that fails only means that a choice is not remembered.
-export function usePlayerSettings() {
-  const [storage] = useState(() => userStorage('video-player'));
-  const [chosen, setChosen] = useState({});
-  useEffect(() => {
-    storage.read().then(
-      (stored) => stored && setChosen((since) => ({ ...stored, ...since })),
-      () => {},
-    );
-  }, [storage]);
-
-  function change(changes) {
-    setChosen({ ...chosen, ...changes });
-    storage.write({ ...chosen, ...changes }).catch(() => {});
-  }
-  return { ...DEFAULTS, ...chosen, change };
-}
+// Like the reader's settings, these stay on the device through sign-out.
+export const usePlayerSettings = create(
+  persist((set) => ({ speed: 1, captions: true, change: set }), {
+    name: 'player-settings',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

@@ -1,0 +1,2 @@
+// Only phones download videos.
+export const DownloadsLink = () => null;
