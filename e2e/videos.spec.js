@@ -85,11 +85,12 @@ test('speed and the captions switch are remembered', async ({ open }) => {
 
 test('full screen keeps playing, with captions and controls', async ({ open }) => {
   const page = await openLesson(open);
+  await page.setViewportSize({ width: 844, height: 390 });
   await line(page, 5).click();
   await button(page, 'Play').click();
   await button(page, 'Full screen').click();
   const sheet = page.getByRole('dialog');
-  await expect(sheet.locator('video')).toBeVisible();
+  await expect(sheet.locator('video')).toBeInViewport({ ratio: 1 });
   await expect.poll(() => page.evaluate(() => Boolean(document.fullscreenElement))).toBe(true);
   await expect(sheet.getByTestId('caption')).toHaveText('Step 6 of the lesson.');
   await button(sheet, 'Close full screen').click();
@@ -186,9 +187,8 @@ async function playUntilCut(open, refuse) {
 async function expectCarriesOnFrom(page, at) {
   await expectPlaysPast(page, at + 1);
   expect(await media(page, 'playbackRate')).toBe(1.25);
-  expect(
-    await page.locator('video').evaluate((video) => video.played.start(video.played.length - 1)),
-  ).toBeCloseTo(at, 0);
+  await button(page, 'Pause').click();
+  await expect.poll(async () => (await progress()).watched.at(-1)?.[0]).toBeCloseTo(at, 0);
 }
 
 test('an expired ticket is replaced at the same second, with no sign-in', async ({ open }) => {

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  backed: { ...textSize(22, 1.25), backgroundColor: colors.black },
+  backed: { backgroundColor: colors.black },
 });
