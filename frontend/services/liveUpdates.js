@@ -16,7 +16,8 @@ export function followLiveUpdates() {
   let timer = null;
 
   function announce({ id, kind, title, link }) {
-    if (announced.has(id)) return;
+    // The device rings its own dose reminders, and a second ring could mean a second dose.
+    if (kind === 'dose' || announced.has(id)) return;
     announced.add(id);
     // Only the title: this text may show on a lock screen.
     showNotification({

@@ -1,0 +1,32 @@
+import { QueryState } from '../components/QueryState';
+import { Screen } from '../components/Screen';
+import { MedicationForm } from '../modules/medications/components/MedicationForm';
+import { useMedication } from '../modules/medications/hooks/useMedication';
+import { useUser } from '../services/session';
+
+function FilledForm({ id, replacing }) {
+  const isDoctor = useUser().role === 'doctor';
+  return (
+    <QueryState query={useMedication(id)}>
+      {(medication) => (
+        <MedicationForm
+          {...(replacing ? { replaced: medication } : { existing: medication })}
+          patientId={isDoctor ? medication.patientId : undefined}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+export function MedicationFormScreen({ route }) {
+  const { id, replacesId, patientId } = route.params ?? {};
+  return (
+    <Screen>
+      {id || replacesId ? (
+        <FilledForm id={id ?? replacesId} replacing={!id} />
+      ) : (
+        <MedicationForm patientId={patientId} />
+      )}
+    </Screen>
+  );
+}
