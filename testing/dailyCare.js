@@ -3,10 +3,6 @@ import { addDays, deviceClock } from '../domain/calendar.js';
 
 export const daysFromNow = (days) => addDays(deviceClock.dateAt(Date.now()), days);
 
-/** The HH:mm that it is in this process's time zone, `minutes` from now. */
-export const timeIn = (minutes) =>
-  new Date(Date.now() + minutes * 60_000).toTimeString().slice(0, 5);
-
 export const tacrolimus = (overrides) => ({
   name: 'Tacrolimus',
   dose: 2,
