@@ -1,0 +1,60 @@
+import { readWholeNumber } from '../../../../domain/numbers';
+import { VITALS } from '../../../../domain/vitals';
+import { TextField } from '../../../components/form/TextField';
+import { Grid } from '../../../components/Layout';
+import { HINTS } from '../looks';
+
+const [SYSTOLIC, DIASTOLIC] = VITALS.bp.fields;
+
+export function ValueFields({ form, type, autoFocus }) {
+  const { label, unit, decimals } = VITALS[type];
+  const shared = {
+    form,
+    big: true,
+    autoComplete: 'off',
+    inputMode: decimals ? 'decimal' : 'numeric',
+  };
+  const submit = () => form.submit();
+
+  if (type !== 'bp') {
+    return (
+      <TextField
+        {...shared}
+        name="value"
+        label={label}
+        hint={HINTS[type]}
+        suffix={unit}
+        autoFocus={autoFocus}
+        onSubmitEditing={submit}
+      />
+    );
+  }
+
+  // No valid systolic is the start of another, so reaching the range means that it is complete.
+  function moveOnWhenComplete(text) {
+    const complete = readWholeNumber(text).value >= SYSTOLIC.min;
+    if (complete && !form.getValues(DIASTOLIC.name)) form.setFocus(DIASTOLIC.name);
+  }
+
+  return (
+    <Grid>
+      <TextField
+        {...shared}
+        name={SYSTOLIC.name}
+        label={SYSTOLIC.label}
+        hint={HINTS.systolic}
+        autoFocus={autoFocus}
+        submitBehavior="submit"
+        onChangeText={moveOnWhenComplete}
+        onSubmitEditing={() => form.setFocus(DIASTOLIC.name)}
+      />
+      <TextField
+        {...shared}
+        name={DIASTOLIC.name}
+        label={DIASTOLIC.label}
+        hint={HINTS.diastolic}
+        onSubmitEditing={submit}
+      />
+    </Grid>
+  );
+}

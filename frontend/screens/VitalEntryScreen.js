@@ -1,0 +1,20 @@
+import { useLayoutEffect, useState } from 'react';
+import { Screen } from '../components/Screen';
+import { ReadingEditor } from '../modules/vitals/components/ReadingEditor';
+import { knownType, TypeChips } from '../modules/vitals/components/TypeChips';
+import { VitalForm } from '../modules/vitals/components/VitalForm';
+
+export function VitalEntryScreen({ navigation, route: { params = {} } }) {
+  const [chosen, setChosen] = useState();
+  const type = knownType(params.type ?? chosen);
+  useLayoutEffect(() => {
+    if (params.id) navigation.setOptions({ title: 'Edit reading' });
+  }, [navigation, params.id]);
+
+  return (
+    <Screen width="form">
+      {!params.type && <TypeChips value={type} onChange={setChosen} />}
+      {params.id ? <ReadingEditor type={type} id={params.id} /> : <VitalForm type={type} />}
+    </Screen>
+  );
+}
