@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { stringifySync } from 'subtitle';
-import { CREAM, drawings, GREEN, WINE } from './drawings.js';
+import { CREAM, drawings, GREEN, WINE } from '../../drawings.js';
 import { lessons } from './lessons.js';
 
 const PAUSE_SECONDS = 0.6;

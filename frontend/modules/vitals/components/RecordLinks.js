@@ -12,6 +12,7 @@ const LINKS = [
     detail: 'Doses and reminders',
   },
   { screen: 'History', icon: 'history', title: 'History', detail: 'Diagnoses and treatments' },
+  { screen: 'Alerts', icon: 'warning', title: 'Alerts', detail: 'Critical values, past and open' },
   {
     screen: 'Schedule',
     icon: 'event',

@@ -1,0 +1,46 @@
+import { Card } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
+import { SubmitButton } from '../components/form/SubmitButton';
+import { TextField } from '../components/form/TextField';
+import { Screen } from '../components/Screen';
+import { ContentChoice } from '../modules/authoring/components/ContentChoice';
+import { PatientsField } from '../modules/authoring/components/PatientsField';
+import { useRecommendForm } from '../modules/authoring/hooks/useRecommendForm';
+import { useGo } from '../navigation/useGo';
+
+export function RecommendScreen({ route }) {
+  const go = useGo();
+  const { form, sentTo } = useRecommendForm(route.params);
+  if (sentTo > 0) {
+    const message = `Recommended to ${sentTo === 1 ? '1 patient' : `${sentTo} patients`}.`;
+    return (
+      <Screen>
+        <EmptyState
+          icon="check-circle"
+          message={message}
+          action={{ label: 'Done', onPress: go.back }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Card>
+        <ContentChoice form={form} />
+        <TextField
+          form={form}
+          name="note"
+          label="Note (optional)"
+          hint="Why it matters for them."
+          multiline
+        />
+      </Card>
+      {!route.params?.patientId && (
+        <Card>
+          <PatientsField form={form} />
+        </Card>
+      )}
+      <SubmitButton form={form} icon="recommend" label="Send recommendation" />
+    </Screen>
+  );
+}
