@@ -1,5 +1,6 @@
 import { publishItem } from '../testing/content.js';
 import { boundPair } from '../testing/criticalValues.js';
+import { preparedVideo } from '../testing/videos.js';
 import { expectAccessible, expectNothingClipped, squeeze } from './support/access.js';
 import {
   answerDialog,
@@ -143,9 +144,7 @@ test('a video upload is refused, cancelled and retried, then captioned and publi
   await expect(text(page, /line 2/i)).toBeVisible();
   await pickFiles(page, 'Add captions', `${VIDEO}.vtt`);
   await expect(text(page, '12 captions')).toBeVisible();
-  await expect
-    .poll(async () => (await ownItems(doctor))[0].length, { timeout: 60_000 })
-    .toBeGreaterThan(50);
+  await preparedVideo(doctor, (await ownItems(doctor))[0].videoKey);
   await button(page, 'Publish').click();
   await button(page, 'Who has learned it').waitFor();
   expect(await ownItems(doctor)).toMatchObject([

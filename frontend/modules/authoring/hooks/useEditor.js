@@ -15,8 +15,9 @@ import { createDraftSaver } from '../draftSaver';
 import { fieldsOf } from '../draftValues';
 
 // The server's copy and this device's. `kind` is given for a new item, which is on neither yet.
-export const draftQuery = ({ id, kind }) => ({
-  queryKey: ['draft', id],
+export const draftQuery = ({ id, kind }, editorKey) => ({
+  // Per editor, so that one never starts from what an earlier one loaded.
+  queryKey: ['draft', editorKey],
   gcTime: 0,
   networkMode: 'always',
   async queryFn() {
