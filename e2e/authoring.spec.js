@@ -197,6 +197,8 @@ test('a doctor recommends from the patient’s page', async ({ open }) => {
   await publishItem(doctor);
   const page = await open(doctor, `/patients/${patient.id}`);
   await page.getByRole('button', { name: /Recommend/ }).click();
+  await button(page, 'Choose from your work').waitFor();
+  await expect(text(page, patient.displayName)).toBeVisible();
   await button(page, 'Choose from your work').click();
   await page
     .getByRole('dialog')

@@ -5,11 +5,14 @@ import { Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { colors, space, TARGET, useTextScale } from '../theme';
 import { ConnectionStrip } from './ConnectionStrip';
+import { PatientName } from './PatientName';
 
 // Unlike the navigator's own, this header grows with the text.
-export function Header({ navigation, options, back, right }) {
+export function Header({ navigation, route, options, back, right }) {
   const insets = useSafeAreaInsets();
   const largeText = useTextScale() >= 1.5;
+  // The patient's own page has the name already.
+  const patientId = route.name !== 'Patient' && route.params?.patientId;
   return (
     <View
       style={[
@@ -35,6 +38,7 @@ export function Header({ navigation, options, back, right }) {
         </Text>
         <View style={(right || !largeText) && styles.side}>{right}</View>
       </Row>
+      {patientId ? <PatientName patientId={patientId} /> : null}
       <ConnectionStrip />
     </View>
   );
