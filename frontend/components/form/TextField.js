@@ -2,7 +2,16 @@ import { useController } from 'react-hook-form';
 import { Field } from './Field';
 import { InputBox } from './InputBox';
 
-export function TextField({ form, name, label, hint, fieldStyle, onChangeText, ...input }) {
+export function TextField({
+  form,
+  name,
+  label,
+  hint,
+  fieldStyle,
+  onChangeText,
+  inputRef,
+  ...input
+}) {
   const {
     field,
     fieldState: { error },
@@ -11,7 +20,10 @@ export function TextField({ form, name, label, hint, fieldStyle, onChangeText, .
     <Field label={label} hint={hint} error={error?.message} style={fieldStyle}>
       <InputBox
         aria-label={label}
-        ref={field.ref}
+        ref={(box) => {
+          field.ref(box);
+          if (inputRef) inputRef.current = box;
+        }}
         value={field.value ?? ''}
         invalid={Boolean(error)}
         onBlur={field.onBlur}

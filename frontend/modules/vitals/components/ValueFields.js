@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { readWholeNumber } from '../../../../domain/numbers';
 import { VITALS } from '../../../../domain/vitals';
 import { TextField } from '../../../components/form/TextField';
@@ -14,6 +15,8 @@ export function ValueFields({ form, type, autoFocus }) {
     autoComplete: 'off',
     inputMode: decimals ? 'decimal' : 'numeric',
   };
+  // The form's own setFocus waits a tick, in which a slow phone puts more digits in the first box.
+  const diastolicBox = useRef(null);
   const submit = () => form.submit();
 
   if (type !== 'bp') {
@@ -33,7 +36,7 @@ export function ValueFields({ form, type, autoFocus }) {
   // No valid systolic is the start of another, so reaching the range means that it is complete.
   function moveOnWhenComplete(text) {
     const complete = readWholeNumber(text).value >= SYSTOLIC.min;
-    if (complete && !form.getValues(DIASTOLIC.name)) form.setFocus(DIASTOLIC.name);
+    if (complete && !form.getValues(DIASTOLIC.name)) diastolicBox.current.focus();
   }
 
   return (
@@ -46,11 +49,12 @@ export function ValueFields({ form, type, autoFocus }) {
         autoFocus={autoFocus}
         submitBehavior="submit"
         onChangeText={moveOnWhenComplete}
-        onSubmitEditing={() => form.setFocus(DIASTOLIC.name)}
+        onSubmitEditing={() => diastolicBox.current.focus()}
       />
       <TextField
         {...shared}
         name={DIASTOLIC.name}
+        inputRef={diastolicBox}
         label={DIASTOLIC.label}
         hint={HINTS.diastolic}
         onSubmitEditing={submit}
