@@ -50,12 +50,14 @@ export function createReading(app, patient, body) {
     createdAt: now.toISOString(),
   };
 
-  async function insert(trx) {
-    const outcome = await insertOnce(trx, 'vitals', row, 'patientId');
-    if (outcome.created) announce(trx, patient);
-    return outcome;
+  const insert = (trx) => insertOnce(trx, 'vitals', row, 'patientId');
+  if (!row.critical && row.type !== 'weight') {
+    return app.writeOne(async (trx) => {
+      const outcome = await insert(trx);
+      if (outcome.created) announce(trx, patient);
+      return outcome;
+    });
   }
-  if (!row.critical && row.type !== 'weight') return app.writeOne(insert);
 
   return writeInTurn(app, patient, async (trx) => {
     const outcome = await insert(trx);
@@ -65,6 +67,8 @@ export function createReading(app, patient, body) {
       finding,
       ...(await checkWeightsAfter(trx, [row])),
     ]);
+    // Last, so that the alert is the first frame to leave.
+    announce(trx, patient);
     return { created: true, row: { ...row, critical: finding.critical } };
   });
 }
