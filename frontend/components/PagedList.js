@@ -1,4 +1,4 @@
-import { FlatList, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { itemsOf } from '../services/queries';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -14,6 +14,8 @@ export function PagedList({ query, items, header, footer, empty, renderItem, wid
   return (
     <FlatList
       data={rows}
+      // On web the list's window can stay at its first ten rows, hiding the rest, so all are drawn.
+      initialNumToRender={Platform.OS === 'web' ? Math.max(rows.length, 1) : undefined}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       keyboardShouldPersistTaps="handled"
