@@ -1,17 +1,20 @@
+import { preparedRow } from '../../database/prepared.js';
 import { findVerifiedDoctor } from '../doctors/queries.js';
 
 export const findUser = (db, userId) =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
 
-/** The profile with the patient's `id` and `displayName`. */
-export const findPatient = (db, patientId) =>
+const patientById = preparedRow((db, { patientId }) =>
   db
     .selectFrom('patientProfiles')
     .innerJoin('users', 'users.id', 'patientProfiles.userId')
     .selectAll('patientProfiles')
     .select(['users.id', 'displayName'])
-    .where('userId', '=', patientId)
-    .executeTakeFirst();
+    .where('userId', '=', patientId),
+);
+
+/** The profile with the patient's `id` and `displayName`. */
+export const findPatient = (db, patientId) => patientById(db, { patientId });
 
 export const findDoctorProfile = (db, doctorId) =>
   db.selectFrom('doctorProfiles').selectAll().where('userId', '=', doctorId).executeTakeFirst();

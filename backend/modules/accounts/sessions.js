@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { preparedRow } from '../../database/prepared.js';
 import { inChunks, nowIso } from '../../database/queries.js';
 import { emit } from '../../database/transaction.js';
 
@@ -26,30 +27,23 @@ export async function startSession(trx, userId) {
   return token;
 }
 
-export function createSessions(app) {
-  const moderators = new Set(app.settings.moderators);
-
-  // Compiled once, because it runs before every request.
-  const lookUpBy = (column) =>
-    app.db
+const lookUpBy = (column) =>
+  preparedRow((db, { value }) =>
+    db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .leftJoin('patientProfiles as patient', 'patient.userId', 'users.id')
       .leftJoin('doctorProfiles as doctor', 'doctor.userId', 'users.id')
-      .select([
-        'sessions.id as sessionId',
-        'expiresAt',
-        'users.id',
-        'displayName',
-        'email',
-        'phone',
-      ])
-      .select(['stage', 'adviserDoctorId', 'verifyState'])
-      .where(column, '=', '')
-      .where('deletedAt', 'is', null)
-      .compile();
-  const byTokenHash = lookUpBy('tokenHash');
-  const bySessionId = lookUpBy('sessions.id');
+      .select(['sessions.id as sessionId', 'expiresAt', 'users.id', 'displayName'])
+      .select(['email', 'phone', 'stage', 'adviserDoctorId', 'verifyState'])
+      .where(column, '=', value)
+      .where('deletedAt', 'is', null),
+  );
+const byTokenHash = lookUpBy('tokenHash');
+const bySessionId = lookUpBy('sessions.id');
+
+export function createSessions(app) {
+  const moderators = new Set(app.settings.moderators);
 
   function roleOf(row) {
     if (moderators.has(row.email ?? row.phone)) return 'moderator';
@@ -69,8 +63,8 @@ export function createSessions(app) {
       )
       .catch((err) => app.log.error({ err }));
 
-  async function find(query, value) {
-    const [row] = (await app.db.executeQuery({ ...query, parameters: [value] })).rows;
+  async function find(lookUp, value) {
+    const row = await lookUp(app.db, { value });
     const leftMs = row ? Date.parse(row.expiresAt) - Date.now() : 0;
     if (leftMs <= 0) return null;
     if (leftMs < LIFETIME_MS - DAY_MS) await extend(row.sessionId);
