@@ -3,6 +3,7 @@ import { createWriteStream, mkdirSync } from 'node:fs';
 import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { prepared } from '../database/prepared.js';
 import { nowIso } from '../database/queries.js';
 import { HttpError, invalid } from '../http/errors.js';
 
@@ -16,6 +17,14 @@ const cleanName = (name) =>
     .replace(/\p{Cc}/gu, '')
     .slice(-120)
     .toWellFormed() || 'file';
+
+const fileWithUses = prepared((db, { key }) =>
+  db
+    .selectFrom('files')
+    .leftJoin('fileUses', 'fileKey', 'key')
+    .select(['ownerId', 'mimeType', 'name', 'useType', 'useId'])
+    .where('key', '=', key),
+);
 
 async function flush(path) {
   const handle = await open(path, 'r');
@@ -79,13 +88,15 @@ export function createMediaStore(app) {
     return { key, ...details };
   }
 
-  async function mayRead(user, file) {
-    if (file.ownerId === user.id) return true;
-    const uses = app.db.selectFrom('fileUses').selectAll().where('fileKey', '=', file.key);
-    for (const { useType, useId } of await uses.execute()) {
-      for (const rule of readers.get(useType) ?? []) if (await rule(user, useId)) return true;
+  /** The file's `{mimeType, name}`, or null if there is none or `user` may not read it. */
+  async function readable(user, key) {
+    const { rows } = await fileWithUses(app.db, { key });
+    for (const row of rows) {
+      if (row.ownerId === user.id) return row;
+      for (const rule of readers.get(row.useType) ?? [])
+        if (await rule(user, row.useId)) return row;
     }
-    return false;
+    return null;
   }
 
   async function removeUnused({ ownerId, keys, before }) {
@@ -112,5 +123,5 @@ export function createMediaStore(app) {
   });
 
   const allow = (useType, rule) => readers.set(useType, [...(readers.get(useType) ?? []), rule]);
-  return { folder, pathOf, tempPath, receive, keep, allow, mayRead, removeUnused };
+  return { folder, pathOf, tempPath, receive, keep, allow, readable, removeUnused };
 }

@@ -1,3 +1,4 @@
+import { preparedRow } from '../../database/prepared.js';
 import { forbidden, notFound } from '../../http/errors.js';
 
 export const MEMBERS = ['patient', 'doctor', 'moderator'];
@@ -14,13 +15,15 @@ export function maySee(user, row) {
   return MEMBERS.includes(user.role) && isPublic(row);
 }
 
-/** What the access rules and progress need of an item, without its texts. */
-export const findHead = (db, id) =>
+const headById = preparedRow((db, { id }) =>
   db
     .selectFrom('content')
     .select(['id', 'authorId', 'kind', 'title', 'length', 'publishedAt', 'hidden', 'reported'])
-    .where('id', '=', id)
-    .executeTakeFirst();
+    .where('id', '=', id),
+);
+
+/** What the access rules and progress need of an item, without its texts. */
+export const findHead = (db, id) => headById(db, { id });
 
 export async function requireVisible(db, user, id) {
   const head = await findHead(db, id);

@@ -1,45 +1,66 @@
-import { open } from 'node:fs/promises';
+import { read } from 'node:fs';
 
-const BUFFER_BYTES = 2 ** 20;
-const MAX_SPARE_BUFFERS = 16;
+const LARGE_BYTES = 2 ** 20;
+const SMALL_BYTES = 64 * 1024;
+const MOST_LARGE_BUFFERS = 24;
 const spare = [];
+let largeInUse = 0;
 
-/**
- * An `onSend` hook that writes byte ranges through reused buffers. A file stream allocates a new
- * buffer for each read, and collecting those costs a quarter or more of the rate for video.
- */
-export function pumpRanges(request, reply, stream, done) {
-  if (reply.statusCode !== 206 || request.method !== 'GET') return done();
-  const { path, start, end } = stream;
-  stream.on('error', () => {}).destroy();
-  reply.hijack().raw.writeHead(206, reply.getHeaders());
-  pump(path, start, end + 1, reply.raw).catch(() => reply.raw.destroy());
-}
-
-async function pump(path, from, to, response) {
-  const file = await open(path);
-  const buffer = spare.pop() ?? Buffer.allocUnsafeSlow(BUFFER_BYTES);
-  try {
-    for (let at = from; at < to;) {
-      const { bytesRead } = await file.read(buffer, 0, Math.min(BUFFER_BYTES, to - at), at);
-      if (bytesRead === 0) throw new Error('The file has shrunk.');
-      await write(response, buffer.subarray(0, bytesRead));
-      at += bytesRead;
-    }
-    response.end();
-    // Only now is it certain that the socket has let go of the buffer.
-    if (spare.length < MAX_SPARE_BUFFERS) spare.push(buffer);
-  } finally {
-    await file.close();
+// A file stream allocates a buffer for each read, and collecting those costs a quarter or more of
+// the rate for video. A slow viewer holds a buffer for long, so only so many get a large one.
+function borrowBuffer(bytes) {
+  if (bytes <= SMALL_BYTES || largeInUse >= MOST_LARGE_BUFFERS) {
+    return Buffer.allocUnsafeSlow(Math.min(bytes, SMALL_BYTES));
   }
+  largeInUse += 1;
+  return spare.pop() ?? Buffer.allocUnsafeSlow(LARGE_BYTES);
 }
 
-// Players hang up at every seek, and a write that was waiting may then never be called back.
-const write = (response, bytes) =>
-  new Promise((resolve, reject) => {
-    response.once('close', reject).write(bytes, (error) => {
-      response.off('close', reject);
-      if (error) reject(error);
-      else resolve();
-    });
+function returnBuffer(buffer, reusable) {
+  if (buffer.length !== LARGE_BYTES) return;
+  largeInUse -= 1;
+  if (reusable) spare.push(buffer);
+}
+
+/** Sends the bytes from `from` up to `to` and ends the response. Resolves once `fd` is free. */
+export function pump(fd, from, to, response) {
+  const buffer = borrowBuffer(to - from);
+  const { socket } = response.req;
+  return new Promise((resolve) => {
+    let at = from;
+    let writing = false;
+
+    // After a failure the socket may not have let go of the buffer yet.
+    function finish(whole) {
+      socket.off('close', onClose);
+      returnBuffer(buffer, whole);
+      if (whole) response.end();
+      else response.destroy();
+      resolve();
+    }
+
+    function onRead(error, bytesRead) {
+      if (error || bytesRead === 0 || socket.destroyed) return finish(false);
+      at += bytesRead;
+      writing = true;
+      response.write(buffer.subarray(0, bytesRead), onWritten);
+    }
+
+    function onWritten(error) {
+      if (!writing) return;
+      writing = false;
+      if (error) finish(false);
+      else proceed();
+    }
+
+    function proceed() {
+      if (at === to) finish(true);
+      else read(fd, buffer, 0, Math.min(buffer.length, to - at), at, onRead);
+    }
+
+    // Players hang up at every seek, and a write that was waiting may then never be called back.
+    const onClose = () => onWritten(new Error('The viewer has hung up.'));
+    socket.on('close', onClose);
+    proceed();
   });
+}

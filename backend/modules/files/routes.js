@@ -1,12 +1,11 @@
 import { rm } from 'node:fs/promises';
-import staticFiles from '@fastify/static';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
 import { MAX_FILE_BYTES } from '../../../domain/files.js';
 import { invalid, notFound } from '../../http/errors.js';
 import { attachment, id } from '../../http/schemas.js';
 import { DOCUMENT_TYPES } from './attachments.js';
-import { pumpRanges } from './pump.js';
+import { sendFile } from './sendFile.js';
 import { issueTicket, userOfTicket } from './tickets.js';
 
 const params = z.object({ key: id });
@@ -16,15 +15,9 @@ const ticket = z.object({ ticket: z.string(), expiresAt: z.string() });
 const headerSafe = (name) => encodeURIComponent(name).replace(/['()*]/g, '_');
 
 export default async function files(app) {
-  await app.register(staticFiles, { serve: false, cacheControl: false, contentType: false });
-
   async function readableFile({ user, params: { key } }) {
-    const file = await app.db
-      .selectFrom('files')
-      .selectAll()
-      .where('key', '=', key)
-      .executeTakeFirst();
-    if (!file || !(await app.media.mayRead(user, file))) throw notFound();
+    const file = await app.media.readable(user, key);
+    if (!file) throw notFound();
     return file;
   }
 
@@ -50,7 +43,10 @@ export default async function files(app) {
   app.post(
     '/files/:key/ticket',
     { schema: { params, response: { 200: ticket } } },
-    async (request) => issueTicket(app, request.user.sessionId, (await readableFile(request)).key),
+    async (request) => {
+      await readableFile(request);
+      return issueTicket(app, request.user.sessionId, request.params.key);
+    },
   );
 
   app.get(
@@ -60,18 +56,16 @@ export default async function files(app) {
       schema: { params, querystring: z.object({ ticket: z.string().optional() }) },
       // The app's content policy would stop a browser's PDF viewer.
       helmet: { contentSecurityPolicy: false },
-      onSend: pumpRanges,
     },
     async (request, reply) => {
       const file = await readableFile(request);
-      reply.headers({
+      await sendFile(request, reply, app.media.pathOf(request.params.key), {
         'content-type': file.mimeType,
         'content-disposition': `inline; filename*=UTF-8''${headerSafe(file.name)}`,
         // Asking again each time is what lets access end at once.
         'cache-control':
           request.user.role === 'patient' ? 'private, no-cache' : 'private, no-store',
       });
-      return reply.sendFile(file.key, app.media.folder, { highWaterMark: 512 * 1024 });
     },
   );
 }

@@ -18,12 +18,7 @@ const video = z.object({
 });
 
 export default async function videos(app) {
-  async function readableVideo(user, key) {
-    const found = await findVideo(app.db, key);
-    return found && (await app.media.mayRead(user, found)) ? found : null;
-  }
-
-  app.media.allow(COVER_USE, async (user, key) => Boolean(await readableVideo(user, key)));
+  app.media.allow(COVER_USE, async (user, key) => Boolean(await app.media.readable(user, key)));
   schedulePreparation(app);
 
   app.post(
@@ -43,7 +38,8 @@ export default async function videos(app) {
     '/videos/:key',
     { schema: { params: z.object({ key: id }), response: { 200: video } } },
     async ({ user, params }) => {
-      const found = await readableVideo(user, params.key);
+      const found =
+        (await app.media.readable(user, params.key)) && (await findVideo(app.db, params.key));
       if (!found) throw notFound();
       return found;
     },
