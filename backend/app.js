@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readdirSync } from 'node:fs';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { openDatabase } from './database/open.js';
-import { replyWithError } from './http/errorReplies.js';
+import { replyToBrokenRequest, replyWithError } from './http/errorReplies.js';
 import { setUpGuards } from './http/guards.js';
 import { setUpJson } from './http/json.js';
 import { webApp } from './http/webApp.js';
@@ -48,7 +48,10 @@ export async function buildApp(settings, { print = console.log } = {}) {
     logger,
     trustProxy: settings.trustProxy,
     bodyLimit: 1024 * 1024,
+    // Of silence, not in all: a video on a slow link may take hours to arrive.
+    connectionTimeout: 120_000,
     frameworkErrors: replyWithError,
+    clientErrorHandler: replyToBrokenRequest,
   });
   await addServices(app, settings, print);
   await setUpJson(app);

@@ -26,6 +26,8 @@ function securityHeaders({ publicUrl }) {
   };
 }
 
+const tooManyRequests = (waitMs) => tooMany('That was too many requests.', waitMs);
+
 export function requireRole(user, roles) {
   if (!roles || roles.includes(user.role)) return;
   if (user.role !== 'newcomer') throw forbidden();
@@ -51,6 +53,13 @@ export async function setUpGuards(app) {
     max: app.settings.rateLimitPerMinute,
     timeWindow: 60_000,
     keyGenerator: (request) => request.user?.id ?? request.ip,
-    errorResponseBuilder: (_request, { ttl }) => tooMany('That was too many requests.', ttl),
+    errorResponseBuilder: (_request, { ttl }) => tooManyRequests(ttl),
+  });
+
+  // A socket's frames draw on the same allowance, so that opening more sockets gains nothing.
+  const count = app.createRateLimit();
+  app.decorate('countRequest', async (user) => {
+    const { isExceeded, ttl } = await count({ user, routeOptions: {} });
+    if (isExceeded) throw tooManyRequests(ttl);
   });
 }

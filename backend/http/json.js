@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { replyWithError } from './errorReplies.js';
 import { notFound } from './errors.js';
+import { checkJsonLimits } from './jsonLimits.js';
 import { check } from './validation.js';
 
 /** Reads requests and writes replies through each route's zod schemas, and documents them. */
@@ -24,9 +25,11 @@ export async function setUpJson(app) {
 
   // Many clients label even an empty body as JSON.
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) => {
+    const refusal = checkJsonLimits(body);
+    if (refusal || body === '') done(refusal);
+    else parseJson(request, body, done);
+  });
 
   await app.register(swagger, {
     openapi: {

@@ -42,6 +42,7 @@ export function serveSocket(app, socket, { handlers, join }) {
     // Read afresh, because a role or binding may have changed since the socket opened.
     const user = await app.sessions.byId(socket.sessionId);
     if (!user) return socket.close(CLOSE.signedOut);
+    await app.countRequest(user);
     const reply = await handler.handle(user, value);
     if (reply) send(reply);
   }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { say } from '../../testing/posts.js';
 import { testServer } from './support/server.js';
 
 const { url, people } = await testServer({ RATE_LIMIT_PER_MINUTE: '30' });
@@ -12,6 +13,10 @@ test('every refusal has the same shape', async () => {
     [400, post('')],
     [400, post('[]')],
     [413, post(JSON.stringify({ identity: 'x'.repeat(2 ** 20) }))],
+    [400, post(`{"identity":"a@example.org","more":${'['.repeat(10)}${']'.repeat(10)}}`)],
+    [413, post(JSON.stringify({ identity: 'a@example.org', more: Array(20_000).fill(0) }))],
+    [414, fetch(`${url}/doctors/${'a'.repeat(101)}`)],
+    [431, fetch(`${url}/doctors?q=${'a'.repeat(17_000)}`)],
     [415, post('<a/>', 'text/xml')],
     [404, fetch(`${url}/nowhere`)],
     [404, fetch(`${url}/app/missing.js`)],
@@ -24,6 +29,17 @@ test('every refusal has the same shape', async () => {
     assert.equal(reply.status, status, error.message);
     assert.ok(error.code && error.message.endsWith('.'));
   }
+});
+
+test('brackets, commas and quotes in text count towards no limit', async () => {
+  const body = { identity: 'a@example.org', more: ['\\', '"[{,'.repeat(30_000)] };
+  assert.equal((await people.anonymous.post('/auth/request-code', body)).status, 200);
+});
+
+test('frames draw on their user’s rate limit, whichever socket sends them', async () => {
+  const person = await people.signIn();
+  for (let n = 0; n < 30; n += 1) await person.must.get('/me');
+  assert.equal((await say(person, { id: person.id }, 'Hello')).status, 429);
 });
 
 test('a bad limit or cursor is refused at its field', async () => {
