@@ -139,11 +139,11 @@ export function authorRoutes(app) {
     '/content/:id/captions',
     onItem({ consumes: ['multipart/form-data'] }),
     async (request) => {
-      const { kind } = await requireOwn(app.db, request.user, request.params.id);
+      const { kind, length } = await requireOwn(app.db, request.user, request.params.id);
       if (kind !== 'video') throw invalid({ file: 'Only a video can have captions.' });
       const { path } = await app.media.receive(request, MAX_CAPTION_BYTES);
       const bytes = await readFile(path).finally(() => rm(path));
-      return setCues(request, readCaptions(bytes));
+      return setCues(request, readCaptions(bytes, length || undefined));
     },
   );
 
