@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { seeded } from '../testing/fuzzing.js';
 import { parseArticle, pictureMarkdown, picturesOf, readingBlocks } from './article.js';
 import { blockText, contentsOf, readingMinutes, speechOf } from './articleText.js';
 
@@ -84,11 +85,33 @@ test('deep nesting and oversized text are kept as text', () => {
   for (const prefix of deep) assert.match(textOf(`${prefix}kept${'*'.repeat(900)}`), /kept/);
 });
 
+test('marks stop being paired after a flood of lone ones, but not after a few', () => {
+  const lastSpan = (before) => parseArticle(`${before}\n\n*kept*`).at(-1).spans.at(-1);
+  assert.deepEqual(lastSpan('Take 2 *a day. '.repeat(50)), { italic: true, text: 'kept' });
+  assert.deepEqual(lastSpan('[*a'.repeat(1600)), { text: '*kept*' });
+});
+
 test('any mix of syntax parses, links only to the web and is spoken without losing a character', () => {
   const piece = fc.constantFrom(
     ...['\n', '\n\n', '> ', '- ', '1. ', '# ', '**', '_', '`', '```', '|', '|-|', '    ', '[ ] '],
     ...['[', '](', ')', '![', '<b>', '&amp;', 'javascript:x', 'http://a.b', `/files/${KEY}`],
     ...['word', '盐', '. ', 'x'.repeat(150), '> > > > > '],
+    ...[
+      '*',
+      '\\',
+      '\t',
+      '<',
+      '>',
+      '=',
+      '---',
+      '\r',
+      '&#0;',
+      '&#10;',
+      '😀',
+      '\u00a0',
+      'a|b\n-|-\n',
+      '- [x] ',
+    ],
   );
   const squeeze = (text) => text.replace(/Picture:|\s/g, '');
   const property = fc.property(fc.array(piece, { maxLength: 60, size: 'max' }), (pieces) => {
@@ -98,5 +121,5 @@ test('any mix of syntax parses, links only to the web and is spoken without losi
     assert.ok(spoken.every((text) => text.length <= 200));
     assert.equal(squeeze(spoken.join('')), squeeze(blocks.map(blockText).join('')));
   });
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  fc.assert(property, seeded(1000));
 });

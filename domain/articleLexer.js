@@ -2,6 +2,9 @@ import { Lexer, Tokenizer } from 'marked';
 
 export const ARTICLE_LIMITS = { characters: 50000, paragraph: 5000, columns: 8, nesting: 8 };
 
+const WASTED_SEARCH_LIMIT = 200_000;
+const OPENS_EMPHASIS = /^[*_]\S/;
+
 export const paragraphsOf = (source) => source.split(/\n[^\S\n]*\n/);
 
 /**
@@ -26,6 +29,15 @@ class TextOnlyTokenizer extends Tokenizer {
   tag() {}
   def() {}
   del() {}
+
+  // A mark with no partner costs a search of the rest of its paragraph, and a page of them took
+  // seconds. Once those searches have used up their allowance, the remaining marks stay as text.
+  emStrong(source, ...rest) {
+    if (this.wasted > WASTED_SEARCH_LIMIT) return undefined;
+    const token = super.emStrong(source, ...rest);
+    if (!token && OPENS_EMPHASIS.test(source)) this.wasted = (this.wasted ?? 0) + source.length;
+    return token;
+  }
 }
 
 // marked recurses once per level of nesting, and overflows the stack on a long run of ">".

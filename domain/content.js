@@ -50,10 +50,12 @@ export function validateDraft(item) {
   });
 }
 
-function markdownProblem(markdown) {
+function markdownProblem(markdown, whenEmpty) {
   const problem = shapeProblem((markdown ?? '').replace(/\r\n?/g, '\n'));
   if (problem) return problem;
-  const pictures = picturesOf(parseArticle(markdown));
+  const blocks = parseArticle(markdown);
+  if (blocks.length === 0) return whenEmpty;
+  const pictures = picturesOf(blocks);
   if (pictures.length > CONTENT_LIMITS.pictures) {
     return `Use at most ${CONTENT_LIMITS.pictures} pictures.`;
   }
@@ -63,8 +65,7 @@ function markdownProblem(markdown) {
 
 function bodyProblem({ kind, body }) {
   if (kind === 'experience') return isBlank(body) && 'Write your story.';
-  if (kind === 'article' && parseArticle(body).length === 0) return 'Write the article.';
-  return markdownProblem(body);
+  return markdownProblem(body, kind === 'article' && 'Write the article.');
 }
 
 /** What must hold for an item to be published, and after every edit while it is. */

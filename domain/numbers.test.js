@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { seeded } from '../testing/fuzzing.js';
 import { formatNumber, readDecimal, readLabValue, readWholeNumber } from './numbers.js';
-
-const seeded = { seed: 20260301 };
 
 test('a weight is the same with a comma, a point, spaces or full-width digits', () => {
   for (const typed of ['93,5', '93.5', ' 93.5 ', '９３．５', '９３，５', '93。5', '٩٣٫٥']) {
@@ -76,7 +75,7 @@ test('any text gives a finite number or a sentence, never both', () => {
       const { value, error } = read(typed);
       return error ? value === undefined : Number.isFinite(value) && value >= 0;
     }),
-    { ...seeded, numRuns: 2000 },
+    seeded(2000),
   );
 });
 
@@ -86,6 +85,6 @@ test('a formatted number reads back as itself', () => {
       const value = thousandths / 1000;
       return readDecimal(formatNumber(value)).value === value;
     }),
-    seeded,
+    seeded(100),
   );
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { seeded } from '../testing/fuzzing.js';
 import {
   applyProgress,
   courseProgress,
@@ -46,6 +47,17 @@ test('updates give the same result in any order, also when repeated', () => {
     assert.ok(result.position >= 0 && result.position <= 100);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test('any numbers at all leave the position and the fraction inside the item', () => {
+  const number = fc.double({ noNaN: true });
+  const update = fc.record({ position: number, watched: fc.array(fc.tuple(number, number)) });
+  const property = fc.property(update, fc.nat(14_400), (sent, length) => {
+    const next = applyProgress(NO_PROGRESS, { ...sent, at: null }, length);
+    const { fraction } = summariseProgress(next, length);
+    return next.position >= 0 && next.position <= length && fraction >= 0 && fraction <= 1;
+  });
+  fc.assert(property, seeded(500));
 });
 
 test('thousands of scattered ranges are kept within the limit', () => {
