@@ -24,7 +24,9 @@ export function normaliseIdentity(typed, defaultCountry) {
     return { problem: 'Start with your country code, such as +44 or +86.' };
   }
   const phone = parsePhoneNumberFromString(dialled, { defaultCountry, extract: false });
-  return phone?.isPossible() && !phone.ext
+  // A run of leading zeros can give a number that reads as another when it is sent back to us.
+  const isStable = phone && parsePhoneNumberFromString(phone.number)?.number === phone.number;
+  return isStable && phone.isPossible() && !phone.ext
     ? { identity: phone.number }
     : { problem: 'Check this phone number. It may have too few or too many digits.' };
 }
