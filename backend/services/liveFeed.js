@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import { emit } from '../database/transaction.js';
+import { notFound } from '../http/errors.js';
 import { CLOSE, serveSocket } from './liveSocket.js';
 import { createPresence } from './presence.js';
 
@@ -43,9 +44,17 @@ export async function startLiveFeed(app) {
     preClose: () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
   const { clients } = app.websocketServer;
-  app.get('/ws', { websocket: true, config: { public: true, rateLimit: false } }, (socket) => {
-    socket.on('pong', () => (socket.awaitingPong = false));
-    serveSocket(app, socket, { handlers, join });
+  app.get('/ws', {
+    config: { public: true, rateLimit: false },
+    schema: { hide: true },
+    wsHandler(socket) {
+      socket.on('pong', () => (socket.awaitingPong = false));
+      serveSocket(app, socket, { handlers, join });
+    },
+    // What an operator sees when their proxy does not pass upgrades on.
+    handler() {
+      throw notFound('This address takes only WebSocket connections.');
+    },
   });
 
   app.database.events
