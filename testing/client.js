@@ -98,5 +98,5 @@ export function clientFor(url, token) {
       );
     };
   }
-  return { ...calls, must, connect: () => openFeed(url, token) };
+  return { ...calls, must, send, connect: () => openFeed(url, token) };
 }
