@@ -24,12 +24,16 @@ export const TEST_ENV = {
 export const tempFolder = () => mkdtempSync(join(tmpdir(), 'kidney-'));
 
 /** Starts the real server. A DATA_DIR in `env` outlives `stop`, so it can be started again. */
-export async function startServerProcess({ env, command = [process.execPath, MAIN] } = {}) {
+export async function startServerProcess({ env, cwd, command = [process.execPath, MAIN] } = {}) {
   const folder = tempFolder();
   const logFile = join(folder, 'server.log');
   const log = openSync(logFile, 'a');
   const settings = { ...process.env, ...TEST_ENV, DATA_DIR: join(folder, 'data'), ...env };
-  const child = spawn(command[0], command.slice(1), { env: settings, stdio: ['ignore', log, log] });
+  const child = spawn(command[0], command.slice(1), {
+    cwd,
+    env: settings,
+    stdio: ['ignore', log, log],
+  });
   closeSync(log);
   const exited = once(child, 'exit');
 
