@@ -1,10 +1,31 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { buildApp } from './app.js';
+import { isDiskFull } from './database/failures.js';
 import { StartError } from './settings.js';
 
 const SHUTDOWN_GRACE_MS = 5000;
+const LONGEST_SHUTDOWN_MS = 20_000;
+
+function checkDataDir({ dataDir }) {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    accessSync(dataDir, constants.W_OK);
+  } catch (error) {
+    throw new StartError(`Cannot write to the folder ${dataDir} (${error.code}). Check DATA_DIR.`);
+  }
+}
+
+// Whatever was acknowledged is already committed, so this loses nothing.
+function abandon() {
+  console.error('Stopped without waiting any longer for the database or a relay.');
+  process.exit(1);
+}
 
 /** Listens until the process is told to stop. Returns the address. */
 export async function serve(settings) {
+  // A log on a full disk loses lines. Unheard, that error would end the process.
+  for (const log of [process.stdout, process.stderr]) log.on('error', () => {});
+  checkDataDir(settings);
   const app = await buildApp(settings);
   const url = await app.listen({ host: settings.host, port: settings.port }).catch((error) => {
     if (!error.syscall) throw error;
@@ -15,10 +36,13 @@ export async function serve(settings) {
   const stop = async () => {
     // A video that is still streaming must not hold up the stop.
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    setTimeout(abandon, LONGEST_SHUTDOWN_MS).unref();
     await app.close();
     process.exit(0);
   };
-  process.once('SIGINT', stop).once('SIGTERM', stop);
+  // Ctrl-C under npm arrives twice, from the terminal and from npm.
+  let stopping;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
   console.log(`Listening on ${url}`);
   return url;
 }
@@ -28,7 +52,8 @@ export async function runCommand(command) {
   try {
     await command();
   } catch (error) {
-    console.error(error instanceof StartError || error.syscall ? error.message : error);
+    if (isDiskFull(error)) console.error('The disk is full. Free some space and try again.');
+    else console.error(error instanceof StartError || error.syscall ? error.message : error);
     process.exit(1);
   }
 }

@@ -10,7 +10,11 @@ const wholeNumber = (min, max) => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 };
-const url = (protocol, example) => z.url({ protocol, error: `must look like ${example}` });
+const hasStrayPercent = (text) => /%(?![0-9a-f]{2})/i.test(text);
+const url = (protocol, example) =>
+  z
+    .url({ protocol, error: `must look like ${example}` })
+    .refine((text) => !hasStrayPercent(text), 'must have each % written as %25');
 const listOf = (text) => text.split(',').flatMap((item) => item.trim() || []);
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
@@ -22,7 +26,12 @@ function trustedProxies(text) {
 }
 
 const environment = z.object({
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z
+    .union(
+      [z.ipv4(), z.ipv6(), z.hostname()],
+      'must be an address or a name alone, such as 0.0.0.0',
+    )
+    .default('127.0.0.1'),
   PORT: wholeNumber(0, 65535).default(3000),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
@@ -61,7 +70,7 @@ function moderatorsIn({ MODERATORS, DEFAULT_COUNTRY }) {
 }
 
 export function readSettings(variables) {
-  const given = Object.entries(variables).filter(([, value]) => value !== '');
+  const given = Object.entries(variables).filter(([, value]) => value?.trim());
   const { data: env, error } = environment.safeParse(Object.fromEntries(given));
   if (error) throw new StartError(`${error.issues[0].path[0]} ${error.issues[0].message}.`);
   if (env.NODE_ENV === 'production' && !env.SMTP_URL && !env.SMS_GATEWAY_URL) {

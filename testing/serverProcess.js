@@ -23,9 +23,12 @@ export const TEST_ENV = {
 
 export const tempFolder = () => mkdtempSync(join(tmpdir(), 'kidney-'));
 
-/** Starts the real server. A DATA_DIR in `env` outlives `stop`, so it can be started again. */
-export async function startServerProcess({ env, cwd, command = [process.execPath, MAIN] } = {}) {
-  const folder = tempFolder();
+/**
+ * Starts the real server. Its log and data are in `folder`, which `stop` removes. A DATA_DIR in
+ * `env` outlives `stop`, so it can be started again.
+ */
+export async function startServerProcess(options = {}) {
+  const { env, cwd, command = [process.execPath, MAIN], folder = tempFolder() } = options;
   const logFile = join(folder, 'server.log');
   const log = openSync(logFile, 'a');
   const settings = { ...process.env, ...TEST_ENV, DATA_DIR: join(folder, 'data'), ...env };

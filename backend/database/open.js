@@ -24,7 +24,11 @@ export async function openDatabase({ databaseUrl, dataDir }, log) {
       : await openSqlite(databaseUrl ?? join(dataDir, SQLITE_FILE), { events, log, migrate });
     return { ...engine, events };
   } catch (error) {
-    if (!error.code && !/timeout|terminated/.test(error.message)) throw error;
+    if (/executed migration .* is missing/.test(error.message)) {
+      throw new StartError('A newer version has used this database. Install that version.');
+    }
+    // pg gives no code to a broken connection, a missing password or a refusal of TLS.
+    if (!error.code && !/timeout|terminated|SASL|SSL/.test(error.message)) throw error;
     const setting = databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
     const reason = error.message || error.code;
     throw new StartError(`Cannot open the database (${reason}). Check ${setting}.`);
