@@ -16,6 +16,7 @@ export function Text({ variant = 'body', color, center, style, ...props }) {
 
 const styles = StyleSheet.create({
   ...type,
-  shrink: { flexShrink: 1, maxWidth: '100%' },
+  // Without minWidth, a browser lets a long word push out of its row.
+  shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
 });
