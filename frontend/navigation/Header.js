@@ -12,7 +12,7 @@ export function Header({ navigation, route, options, back, right }) {
   const insets = useSafeAreaInsets();
   const largeText = useTextScale() >= 1.5;
   // The patient's own page has the name already.
-  const patientId = route.name !== 'Patient' && route.params?.patientId;
+  const patientId = route.name !== 'Patient' && (options.patientId ?? route.params?.patientId);
   return (
     <View
       style={[

@@ -5,6 +5,7 @@ import { Screen } from '../components/Screen';
 import { AlertBanner } from '../modules/alerts/components/AlertBanner';
 import { LabReportView } from '../modules/labs/components/LabReportView';
 import { ReportActions } from '../modules/labs/components/ReportActions';
+import { useNameInHeader } from '../navigation/PatientName';
 import { useGo } from '../navigation/useGo';
 import { labReportQuery } from '../services/labs';
 import { useUser } from '../services/session';
@@ -17,6 +18,7 @@ export function LabReportScreen({
   const go = useGo();
   const isOwn = useUser().role === 'patient';
   const query = useQuery(labReportQuery(id));
+  useNameInHeader(query.data);
   const openTrend = (code) =>
     go.to('LabTrend', isOwn ? { code } : { code, patientId: query.data.patientId });
 

@@ -2,12 +2,15 @@ import { QueryState } from '../components/QueryState';
 import { Screen } from '../components/Screen';
 import { MedicationForm } from '../modules/medications/components/MedicationForm';
 import { useMedication } from '../modules/medications/hooks/useMedication';
+import { useNameInHeader } from '../navigation/PatientName';
 import { useUser } from '../services/session';
 
 function FilledForm({ id, replacing }) {
   const isDoctor = useUser().role === 'doctor';
+  const query = useMedication(id);
+  useNameInHeader(query.data);
   return (
-    <QueryState query={useMedication(id)}>
+    <QueryState query={query}>
       {(medication) => (
         <MedicationForm
           {...(replacing ? { replaced: medication } : { existing: medication })}
