@@ -41,10 +41,12 @@ export const test = base.extend({
         const aboutNetwork = /Failed to load resource|WebSocket connection/.test(message.text());
         if (message.type() === 'error' && !aboutNetwork) faults.push(message.text());
       });
-      page.on('request', (request) => {
-        if (/^https?:/.test(request.url()) && !request.url().startsWith(url))
-          faults.push(`Contacted ${request.url()}`);
-      });
+      function noteStranger(call) {
+        const { protocol, host } = new URL(call.url());
+        if (/^(http|ws)/.test(protocol) && host !== new URL(url).host)
+          faults.push(`Contacted ${call.url()}`);
+      }
+      page.on('request', noteStranger).on('websocket', noteStranger);
       await page.goto(`/app${path}`);
       return page;
     });
