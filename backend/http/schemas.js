@@ -27,7 +27,8 @@ export const queryFlag = z.stringbool({ error: 'Use true or false.' });
 
 export const listQuery = z.object({
   limit: z.coerce.number().int().min(1).max(1000).default(50),
-  cursor: z.string().max(1000).optional(),
+  // It can hold a lab test's name, which Unicode folding may make 18 times as long.
+  cursor: z.string().max(5000).optional(),
 });
 
 // The rest are for replies.

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { say } from '../../testing/posts.js';
+import { addLabReport, say } from '../../testing/posts.js';
 import { testServer } from './support/server.js';
 
 const { url, people } = await testServer({ RATE_LIMIT_PER_MINUTE: '30' });
@@ -49,6 +49,14 @@ test('a bad limit or cursor is refused at its field', async () => {
     const { body } = await patient.get(`/notifications?${query}`);
     assert.deepEqual(Object.keys(body.error.fields), [query.split('=')[0]]);
   }
+});
+
+test('a cursor made from the longest stored name is accepted', async () => {
+  const patient = await people.patient();
+  const items = ['a', 'b'].map((unit) => ({ name: 'ﷺ'.repeat(80), value: 1, unit }));
+  await addLabReport(patient, { items });
+  const { nextCursor } = await patient.must.get('/labs/tests?limit=1');
+  assert.equal((await patient.must.get(`/labs/tests?cursor=${nextCursor}`)).items.length, 1);
 });
 
 test('one user’s rate limit does not touch another on the same network', async () => {

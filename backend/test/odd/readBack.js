@@ -13,6 +13,12 @@ async function read(person, path) {
   return reply.body;
 }
 
+// A cursor is made from stored values, so an odd one could give a cursor that is then refused.
+async function readPages(person, path) {
+  const { nextCursor } = await read(person, `${path}&limit=1`);
+  if (nextCursor) await person.must.get(`${path}&limit=1000&cursor=${nextCursor}`);
+}
+
 export function readersFor(paths) {
   const readable = Object.keys(paths).filter((path) => paths[path].get);
   const lists = readable
@@ -27,9 +33,8 @@ export function readersFor(paths) {
   }
 
   async function readLists({ patient, adviser, moderator }) {
-    const ofPatient = `limit=1000&patientId=${patient.id}`;
     const readAs = (person) =>
-      Promise.all(lists.map((list) => read(person, `${list}&${ofPatient}`)));
+      Promise.all(lists.map((list) => readPages(person, `${list}&patientId=${patient.id}`)));
     await Promise.all([patient, adviser, moderator].map(readAs));
     for (const { testKey } of (await read(patient, '/labs/tests?limit=1000')).items ?? []) {
       for (const list of ['series', 'results']) {

@@ -157,7 +157,7 @@ export const oddValue = (schema, name) =>
 
 const WORST = {
   string: ['a\0b', '\ud83d', '__proto__'],
-  number: [2 ** 31, 0.5, 1e308],
+  number: [0, 5e-324, 0.5, 2 ** 31, 1e308],
   integer: [2 ** 31],
 };
 
