@@ -59,11 +59,12 @@ export async function insertOnce(trx, table, row, ownerColumn) {
   return { created: false, row: stored };
 }
 
+export const searchWords = (search) => search.toLowerCase().match(/\S+/g)?.slice(0, 10) ?? [''];
+
 /** A condition: every word of `search` is in one of the columns, in any case or script. */
 export function containsWords(columns, search, { storedInLowerCase } = {}) {
   const lowered = (name) => (storedInLowerCase ? sql.ref(name) : sql`lower(${sql.ref(name)})`);
-  const words = search.toLowerCase().split(/\s+/).slice(0, 10);
-  const tests = words.map((word) => {
+  const tests = searchWords(search).map((word) => {
     const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
     const likes = columns.map((name) => sql`${lowered(name)} like ${pattern} escape '!'`);
     return sql`(${sql.join(likes, sql` or `)})`;

@@ -23,7 +23,7 @@ const PUBLIC_POSTS = [
 ];
 const SHARED_WITH_OTHERS = [
   ...['notifications', 'sessions', 'fileUses', 'doctorProfiles', 'clinicSessions', 'videos'],
-  ...['contentTags', 'contentLessons'],
+  ...['contentTags', 'contentLessons', 'contentNumbers', 'contentGrams'],
 ];
 const HOUSEKEEPING = ['jobs', 'presence', 'signInCodes', 'signInCounts', 'deletedIdentities'];
 

@@ -1,5 +1,6 @@
-import { containsWords, paginate } from '../../database/queries.js';
+import { paginate } from '../../database/queries.js';
 import { CARD_COLUMNS, toCards } from './cards.js';
+import { matchingSearch } from './search.js';
 import { onlyPublic } from './visibility.js';
 
 const progressIn = (eb, userId, itemColumn) =>
@@ -60,8 +61,7 @@ export async function listContent(db, user, filters) {
     query = query.where((eb) => eb.exists(tagged(eb).whereRef('contentId', '=', 'content.id')));
   }
   if (filters.q) {
-    const words = filters.q.normalize('NFKC');
-    query = query.where(containsWords(['searchText'], words, { storedInLowerCase: true }));
+    query = query.where(await matchingSearch(db, filters.q, { withDrafts: filters.mine }));
   }
 
   const { items, nextCursor } = await paginate(query, filters, [order, 'content.id']);

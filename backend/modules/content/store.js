@@ -5,6 +5,8 @@ import { LESSON_KINDS } from '../../../domain/contentKinds.js';
 import { nowIso } from '../../database/queries.js';
 import { assertValid, invalid } from '../../http/errors.js';
 import { attachFiles, detachFiles, IMAGE_TYPES } from '../files/attachments.js';
+import { searchForm } from './grams.js';
+import { publishedTexts, updateSearchIndex } from './searchIndex.js';
 import { checkedVideo } from './videos.js';
 import { isPublic } from './visibility.js';
 
@@ -39,7 +41,7 @@ export function toRow(item, blocks, video) {
     keyPoints: JSON.stringify(item.keyPoints),
     cues: JSON.stringify(item.cues),
     summary: summaryOf(item, blocks),
-    searchText: texts.join('\n').normalize('NFKC').toLowerCase(),
+    searchText: searchForm(texts.join('\n')),
     updatedAt: nowIso(),
   };
 }
@@ -87,6 +89,7 @@ export async function storeItem(trx, item) {
   const video = await checkedVideo(trx, item);
   const blocks = readingBlocks(item);
   const { id, ...columns } = toRow(item, blocks, video);
+  await updateSearchIndex(trx, { id, ...columns });
   await trx
     .insertInto('content')
     .values({ id, ...columns })
@@ -102,6 +105,9 @@ export async function storeItem(trx, item) {
 /** `ids` is a list or a subquery. Progress, saves, tags and places in courses go with them. */
 export async function deleteItems(trx, ids) {
   for (const type of FILE_USES) await detachFiles(trx, type, ids);
+  for (const { id } of await publishedTexts(trx).where('id', 'in', ids).execute()) {
+    await updateSearchIndex(trx, { id, publishedAt: null });
+  }
   await trx.deleteFrom('content').where('id', 'in', ids).execute();
 }
 
