@@ -1,4 +1,4 @@
-// Model-compiled, and no clinician has reviewed it: docs/labs.md gives the sources.
+// Model-compiled, and no clinician has reviewed it: docs/clinical-limits.md has the sources.
 // Every number is in the test's default unit.
 //   factors    multiply a value printed in that unit (then add its offset) to reach the default unit
 //   reference  [low, high] for healthy adults, by sex where it matters; null is an open end
