@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,28 +6,28 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { TINY_PNG } from '../../testing/client.js';
 import { peopleOn } from '../../testing/people.js';
+import { vital } from '../../testing/readings.js';
 import { startServerProcess } from '../../testing/serverProcess.js';
-import { nowIso } from '../database/queries.js';
-import { testServer } from './support/server.js';
+import { needsPostgres, testServer } from './support/server.js';
+import { cannotMount, mountSmallDisk } from './support/smallDisk.js';
 
-const criticalPulse = () => ({
-  id: randomUUID(),
-  type: 'heartRate',
-  value: 140,
-  measuredAt: nowIso(),
-});
+const criticalPulse = () => ({ id: randomUUID(), ...vital('heartRate', 140) });
 
-/** Saves in batches until one is refused, then checks what was kept and that saving resumes. */
-async function fillThenFree(patient, free) {
+function assertOutOfSpace({ status, body }) {
+  assert.deepEqual([status, body.error?.code], [507, 'storage_full']);
+  assert.match(body.error.message, /out of space, so this was not saved/);
+}
+
+/** Saves in batches until some are refused, then checks what was kept and that saving resumes. */
+async function saveThenFree(patient, free) {
   const replies = [];
-  while (replies.every(({ status }) => status === 201)) {
+  // Enough refusals that their log lines need more space too.
+  while (replies.filter(({ status }) => status !== 201).length < 24) {
     assert.ok(replies.length < 900, 'The disk never filled.');
     const batch = Array.from({ length: 8 }, () => patient.post('/vitals', criticalPulse()));
     replies.push(...(await Promise.all(batch)));
   }
-  for (const { status, body } of replies.filter((reply) => reply.status !== 201)) {
-    assert.deepEqual([status, body.error.code], [507, 'storage_full']);
-  }
+  replies.filter(({ status }) => status !== 201).forEach(assertOutOfSpace);
 
   const acknowledged = replies.flatMap(({ body }) => body.id ?? []);
   const { items } = await patient.must.get('/vitals?limit=1000');
@@ -46,24 +45,43 @@ test('a database that cannot grow refuses saves, stays readable and recovers', a
   const capPages = (count) =>
     app.write((trx) => sql`pragma max_page_count = ${sql.lit(count)}`.execute(trx));
   await capPages(1);
-  await fillThenFree(patient, () => capPages(1_000_000));
+  await saveThenFree(patient, () => capPages(1_000_000));
 });
 
 test(
-  'a disk that refuses writes fails uploads and saves clearly, and recovers',
-  { skip: process.platform !== 'linux' && 'needs prlimit' },
+  'a full disk under SQLite, the files and the log refuses saves and uploads, and recovers',
+  { skip: cannotMount },
   async (t) => {
-    const server = await startServerProcess();
-    t.after(() => server.stop());
+    const disk = mountSmallDisk();
+    const server = await startServerProcess({ folder: disk.folder });
+    t.after(() => server.stop().finally(disk.remove));
     const patient = await peopleOn(server).patient();
-    const capFileSize = (bytes) =>
-      execFileSync('prlimit', ['--pid', server.pid, `--fsize=${bytes}:`]);
+    const earlier = await patient.must.upload();
     const photo = { bytes: Buffer.concat([TINY_PNG], 8 * 2 ** 20) };
 
-    capFileSize(2 * 2 ** 20);
-    assert.equal((await patient.upload(photo)).status, 507);
+    disk.fill();
+    for (const file of [photo, {}]) assertOutOfSpace(await patient.upload(file));
     assert.deepEqual(readdirSync(join(server.dataDir, 'incoming')), []);
-    await fillThenFree(patient, () => capFileSize('unlimited'));
-    assert.equal((await patient.upload(photo)).status, 201);
+    assert.deepEqual(readdirSync(join(server.dataDir, 'files')), [earlier.key]);
+    assert.deepEqual(await patient.must.get(`/files/${earlier.key}`), TINY_PNG);
+    await saveThenFree(patient, disk.free);
+    const { key } = await patient.must.upload(photo);
+    assert.ok(photo.bytes.equals(await patient.must.get(`/files/${key}`)));
+  },
+);
+
+test(
+  'a full files folder refuses uploads, while readings are still saved to PostgreSQL',
+  { skip: needsPostgres || cannotMount },
+  async (t) => {
+    const disk = mountSmallDisk();
+    const { people } = await testServer({ DATA_DIR: disk.folder }, t);
+    t.after(disk.remove);
+    const patient = await people.patient();
+    disk.fill();
+    assertOutOfSpace(await patient.upload());
+    assert.equal((await patient.post('/vitals', criticalPulse())).status, 201);
+    disk.free();
+    assert.equal((await patient.upload()).status, 201);
   },
 );

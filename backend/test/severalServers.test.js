@@ -119,6 +119,15 @@ describe('two server processes on one PostgreSQL', { skip }, () => {
     assert.ok(!feed.frames.some(({ type }) => type === 'alert'));
   });
 
+  test('a code asked for on one signs in on the other, once', async () => {
+    const identity = newIdentity();
+    await people.anonymous.must.post('/auth/request-code', { identity });
+    const body = { identity, code: await people.codeFor(identity) };
+    const { token } = await clientFor(second.url).must.post('/auth/verify-code', body);
+    assert.equal((await clientFor(first.url, token).get('/me')).status, 200);
+    assert.equal((await people.anonymous.post('/auth/verify-code', body)).status, 400);
+  });
+
   test('sign-in limits count across both', async () => {
     const identity = newIdentity();
     const post = (n, path, body) =>
@@ -151,6 +160,23 @@ describe('two server processes on one PostgreSQL', { skip }, () => {
     await restarted.ready();
     await restarted.close();
     assert.equal(runs.length, 1);
+  });
+
+  test('a job held by a server that died is taken over once the hold runs out', async (t) => {
+    const app = await anotherApp(t);
+    let runs = 0;
+    app.jobs.every('orphan', 3_600_000, () => (runs += 1));
+    const held = { name: 'orphan', dueAt: '', heldUntil: nowIso(3_600_000) };
+    await app.write((trx) => trx.insertInto('jobs').values(held).execute());
+    await app.ready();
+    await app.jobs.run('orphan');
+    assert.equal(runs, 0);
+
+    await app.write((trx) =>
+      trx.updateTable('jobs').set('heldUntil', nowIso(-1)).where('name', '=', 'orphan').execute(),
+    );
+    await app.jobs.run('orphan');
+    assert.equal(runs, 1);
   });
 
   test('losing the database acknowledges nothing unsaved, and mends by itself', async () => {

@@ -4,6 +4,9 @@ import { startServer } from '../../../testing/localServer.js';
 
 export { startServer };
 
+/** A reason to skip, unless the tests are being run on PostgreSQL. */
+export const needsPostgres = !process.env.TEST_DATABASE_URL && 'needs TEST_DATABASE_URL';
+
 /** A server that stops when the file's tests, or the calling test, have ended. */
 export async function testServer(env, context) {
   const server = await startServer(env);
