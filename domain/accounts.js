@@ -1,3 +1,4 @@
+import { DAY_MS, isDate } from './calendar.js';
 import { isOneOf, textProblem, withoutBlanks } from './fields.js';
 
 export const STAGES = [
@@ -23,7 +24,7 @@ export const DIALYSIS_TYPES = [
   { value: 'peritoneal', label: 'Peritoneal dialysis' },
 ];
 
-export const PROFILE_LIMITS = {
+const PROFILE_LIMITS = {
   displayName: 80,
   hospital: 120,
   department: 80,
@@ -34,7 +35,6 @@ export const APPLICATION_MESSAGE_LIMIT = 1000;
 
 const REJECTION_REASON_LIMIT = 500;
 const OLDEST_AGE = 120;
-const DAY_MS = 86_400_000;
 
 export function onDialysis(profile) {
   return profile?.stage === 'dialysis' || ['hemo', 'peritoneal'].includes(profile?.dialysisType);
@@ -49,10 +49,8 @@ function birthYearProblem(birthYear, now) {
 
 function transplantDateProblem({ transplantDate, birthYear }, now) {
   if (!transplantDate) return undefined;
-  const midnight = new Date(`${transplantDate}T00:00:00Z`);
-  if (Number.isNaN(+midnight) || midnight.toISOString().slice(0, 10) !== transplantDate) {
-    return 'Enter a real date.';
-  }
+  if (!isDate(transplantDate)) return 'Enter a real date.';
+  const midnight = new Date(transplantDate);
   // A day of slack, because it is already tomorrow in some time zones.
   if (+midnight > +new Date(now) + DAY_MS) return 'The transplant date cannot be in the future.';
   if (midnight.getUTCFullYear() < Number(birthYear)) return 'This is before you were born.';

@@ -1,7 +1,7 @@
 // What happens to a critical alert, where it sorts and what is said about it.
 // Whether a value is critical is decided in vitals.js and the lab rules.
+import { DAY_MS } from './calendar.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PAST_RESULT_DAYS = 7;
 
 export const REMINDER_DELAY_MS = 15 * 60 * 1000;

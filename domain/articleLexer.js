@@ -1,6 +1,6 @@
 import { Lexer, Tokenizer } from 'marked';
 
-export const ARTICLE_LIMITS = { characters: 50000, paragraph: 5000, columns: 8, nesting: 8 };
+const ARTICLE_LIMITS = { characters: 50000, paragraph: 5000, columns: 8, nesting: 8 };
 
 const WASTED_SEARCH_LIMIT = 200_000;
 const OPENS_EMPHASIS = /^[*_]\S/;

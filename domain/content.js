@@ -1,8 +1,9 @@
 import { parseArticle, picturesOf } from './article.js';
 import { shapeProblem } from './articleLexer.js';
 import { TOPICS } from './contentKinds.js';
+import { withoutBlanks } from './fields.js';
 
-export const CONTENT_LIMITS = {
+const CONTENT_LIMITS = {
   title: 200,
   body: 50000,
   experienceBody: 5000,
@@ -19,7 +20,6 @@ export const CONTENT_LIMITS = {
 const isBlank = (text) => (text ?? '').trim() === '';
 const tooLong = (text, limit) =>
   (text ?? '').length > limit && `Use at most ${limit} characters. This has ${text.length}.`;
-const withoutPasses = (checks) => Object.fromEntries(Object.entries(checks).filter(([, v]) => v));
 
 function keyPointsProblem(points) {
   const { keyPoints, keyPoint } = CONTENT_LIMITS;
@@ -38,7 +38,7 @@ function lessonsProblem(kind, ids) {
 /** A draft may be incomplete; it only has to be within the limits. */
 export function validateDraft(item) {
   const limits = CONTENT_LIMITS;
-  return withoutPasses({
+  return withoutBlanks({
     title: tooLong(item.title, limits.title),
     body: tooLong(item.body, item.kind === 'experience' ? limits.experienceBody : limits.body),
     whatToDo: tooLong(item.whatToDo, limits.whatToDo),
@@ -71,7 +71,7 @@ function bodyProblem({ kind, body }) {
 /** What must hold for an item to be published, and after every edit while it is. */
 export function validateForPublishing(item) {
   const overLimits = validateDraft(item);
-  return withoutPasses({
+  return withoutBlanks({
     ...overLimits,
     title: overLimits.title ?? (isBlank(item.title) && 'Give it a title.'),
     body: overLimits.body ?? bodyProblem(item),
@@ -85,7 +85,7 @@ export function validateForPublishing(item) {
 
 export function validateRecommendation({ patientIds, note }) {
   const { recipients } = CONTENT_LIMITS;
-  return withoutPasses({
+  return withoutBlanks({
     patientIds:
       (patientIds.length === 0 && 'Choose at least one patient.') ||
       (patientIds.length > recipients && `Choose at most ${recipients} patients at a time.`),

@@ -1,11 +1,11 @@
 // A fixed limit would fire on every dialysis result and miss a failing graft, so creatinine is
 // judged against the patient's stage and earlier results: { date, standardValue, sign }, in µmol/L.
 import { onDialysis } from './accounts.js';
+import { DAY_MS } from './calendar.js';
 import { labTest } from './labCatalog.js';
 import { crossedLimit } from './labLimits.js';
 import { formatNumber, roundTo } from './numbers.js';
 
-const DAY_MS = 86_400_000;
 const RECENT_DAYS = 7;
 const BASELINE_DAYS = 365;
 const CRITICAL_RISE = 2;

@@ -1,4 +1,4 @@
-export const HOUR_MS = 3_600_000;
+import { HOUR_MS } from './calendar.js';
 
 /** Milliseconds until one more is allowed, given the instants of the earlier ones. */
 export function waitBeforeNext(earlier, perHour, now) {

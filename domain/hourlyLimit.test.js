@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { HOUR_MS, waitBeforeNext } from './hourlyLimit.js';
+import { HOUR_MS } from './calendar.js';
+import { waitBeforeNext } from './hourlyLimit.js';
 
 const iso = (ms) => new Date(ms).toISOString();
 

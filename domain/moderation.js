@@ -2,7 +2,7 @@ import { textProblem, withoutBlanks } from './fields.js';
 
 export const TARGET_TYPES = { question: 'Question', answer: 'Answer', content: 'Learn post' };
 export const REPORTS_THAT_HIDE = 3;
-export const REASON_LIMIT = 500;
+const REASON_LIMIT = 500;
 export const REPORTS_PER_HOUR = 30;
 
 export const USUAL_REASONS = [

@@ -6,7 +6,7 @@ export const CHANNELS = [
   { value: 'community', label: 'Community' },
 ];
 
-export const QUESTION_LIMITS = { title: 150, body: 4000, topic: 40, answer: 4000 };
+const QUESTION_LIMITS = { title: 150, body: 4000, topic: 40, answer: 4000 };
 export const QUESTIONS_PER_HOUR = { specialist: 10, community: 30 };
 
 export function validateQuestion({ channel, title, body, topic, imageKeys = [] }) {

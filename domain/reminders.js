@@ -10,7 +10,7 @@ export const REMINDER_MESSAGE = {
 };
 
 // iOS keeps 64 scheduled notifications and drops the rest without a word.
-export const MOST_REMINDERS = 60;
+const MOST_REMINDERS = 60;
 const MOST_REPEATING = 40;
 const ENDING_SOON_DAYS = 7;
 const ONE_OFF_DAYS = MOST_REMINDERS;

@@ -1,7 +1,7 @@
+import { DAY_MS } from './calendar.js';
 import { summarise, thinSeries } from './series.js';
 import { VITALS } from './vitals.js';
 
-const DAY_MS = 86_400_000;
 // About one point for every two pixels of a phone's chart.
 const CHART_POINTS = 160;
 

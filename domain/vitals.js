@@ -1,9 +1,10 @@
 // A reading is { type, systolic, diastolic, value, measuredAt, note }: blood pressure uses the
 // first two numbers, the other types use `value`.
+import { HOUR_MS } from './calendar.js';
+import { withoutBlanks } from './fields.js';
 import { formatNumber, readDecimal, readWholeNumber } from './numbers.js';
 
-const HOUR_MS = 3_600_000;
-export const WEIGHT_WINDOW_MS = 24 * HOUR_MS;
+const WEIGHT_WINDOW_MS = 24 * HOUR_MS;
 export const FAST_CLOCK_ALLOWANCE_MS = 24 * HOUR_MS;
 export const MAX_NOTE_LENGTH = 500;
 const EARLIEST_TIME = Date.UTC(1950, 0, 1);
@@ -86,7 +87,7 @@ export function validateVital(reading, latest) {
   if (reading.note?.length > MAX_NOTE_LENGTH) {
     problems.note = `Keep the note to ${MAX_NOTE_LENGTH} characters.`;
   }
-  return Object.fromEntries(Object.entries(problems).filter(([, sentence]) => sentence));
+  return withoutBlanks(problems);
 }
 
 /** Turns a form's text into `{ reading, fields }`; the reading is valid when `fields` is empty. */

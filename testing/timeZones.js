@@ -23,7 +23,7 @@ export function inEveryZone(declare) {
   }
 }
 
-export const anyTime = fc
+const anyTime = fc
   .nat(24 * 60 - 1)
   .map((minutes) => new Date(minutes * 60_000).toISOString().slice(11, 16));
 export const anyTimes = fc

@@ -1,9 +1,10 @@
-import { HOUR_MS, waitBeforeNext } from '../../domain/hourlyLimit.js';
+import { HOUR_MS } from '../../domain/calendar.js';
+import { waitBeforeNext } from '../../domain/hourlyLimit.js';
 import { tooMany } from '../http/errors.js';
 import { nowIso } from './queries.js';
 
 /** Refuses the new row `id` when `perHour` others that match were made in the last hour. */
-export async function assertUnderHourlyLimit(trx, table, { id, ...match }, perHour) {
+export async function assertUnderHourlyLimit(trx, table, { id, ...match }, perHour, noun = table) {
   const rows = await trx
     .selectFrom(table)
     .select('createdAt')
@@ -13,5 +14,5 @@ export async function assertUnderHourlyLimit(trx, table, { id, ...match }, perHo
     .execute();
   const earlier = rows.map(({ createdAt }) => createdAt);
   const waitMs = waitBeforeNext(earlier, perHour, Date.now());
-  if (waitMs > 0) throw tooMany(`You have sent ${perHour} ${table} in an hour.`, waitMs);
+  if (waitMs > 0) throw tooMany(`You have sent ${perHour} ${noun} in an hour.`, waitMs);
 }

@@ -28,7 +28,7 @@ function securityHeaders({ publicUrl }) {
 
 const tooManyRequests = (waitMs) => tooMany('That was too many requests.', waitMs);
 
-export function requireRole(user, roles) {
+function requireRole(user, roles) {
   if (!roles || roles.includes(user.role)) return;
   if (user.role !== 'newcomer') throw forbidden();
   throw forbidden('Your account must be set up, and a doctor’s verified, before you can do this.');

@@ -4,12 +4,12 @@ import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { prepared } from '../database/prepared.js';
+import { HOUR_MS } from '../../domain/calendar.js';
 import { nowIso } from '../database/queries.js';
 import { HttpError, invalid } from '../http/errors.js';
 
 export const FILES_FOLDER = 'files';
-const FORM_OVERHEAD_BYTES = 64 * 1024;
-const HOUR_MS = 3_600_000;
+export const FORM_OVERHEAD_BYTES = 64 * 1024;
 const UNUSED_LIFETIME_MS = 7 * 24 * HOUR_MS;
 
 const cleanName = (name) =>

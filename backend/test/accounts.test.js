@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '../../domain/calendar.js';
 import { nowIso } from '../database/queries.js';
 import { testServer } from './support/server.js';
 
 const { app, db, people } = await testServer();
-const DAY_MS = 86_400_000;
 
 const setExpiry = (person, offsetMs) =>
   app.write((trx) =>

@@ -1,9 +1,9 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { DAY_MS } from '../../../domain/calendar.js';
 import { preparedRow } from '../../database/prepared.js';
 import { inChunks, nowIso } from '../../database/queries.js';
 import { emit } from '../../database/transaction.js';
 
-const DAY_MS = 86_400_000;
 const LIFETIME_MS = 30 * DAY_MS;
 
 const hashOf = (token) => createHash('sha256').update(token).digest('base64url');

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { HOUR_MS } from '../../../domain/calendar.js';
 import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { HttpError, invalid, tooMany } from '../../http/errors.js';
@@ -8,7 +9,6 @@ import { startSession } from './sessions.js';
 
 const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
-const HOUR_MS = 3_600_000;
 const UNUSED_CODES_PER_HOUR = 5;
 const CODES_PER_NETWORK_PER_HOUR = 1000;
 const DELETED_IDENTITY_MS = 30 * 24 * HOUR_MS;

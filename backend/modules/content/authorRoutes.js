@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { DOCTOR_KINDS } from '../../../domain/contentKinds.js';
+import { assertUnderHourlyLimit } from '../../database/hourlyLimit.js';
 import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
-import { conflict, forbidden, invalid, tooMany } from '../../http/errors.js';
+import { conflict, forbidden, invalid } from '../../http/errors.js';
 import { done, idParams } from '../../http/schemas.js';
 import { publish } from '../../services/liveFeed.js';
 import { notify } from '../notifications/notify.js';
@@ -15,7 +16,6 @@ import { deleteItems, storeItem } from './store.js';
 import { findHead, requireOwn } from './visibility.js';
 
 const STORIES_PER_HOUR = 10;
-const HOUR_MS = 3_600_000;
 const EMPTY_DRAFT = {
   ...{ title: '', topic: 'general', body: '', whatToDo: '', coverKey: null, videoKey: null },
   ...{ keyPoints: [], tags: [], lessonIds: [], cues: [], version: 1 },
@@ -28,25 +28,19 @@ const onItem = (schema) => ({
   schema: { params: idParams, response: { 200: item }, ...schema },
 });
 
-async function checkMayCreate(trx, user, kind) {
+async function checkMayCreate(trx, user, { id, kind }) {
   if (DOCTOR_KINDS.includes(kind)) {
     if (user.role !== 'doctor') throw forbidden('Only verified doctors can publish this.');
     return;
   }
   if (user.role !== 'patient') throw forbidden('Only patients can share a story.');
-  const oldest = await trx
-    .selectFrom('content')
-    .select('createdAt')
-    .where('authorId', '=', user.id)
-    .where('createdAt', '>', nowIso(-HOUR_MS))
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .offset(STORIES_PER_HOUR - 1)
-    .executeTakeFirst();
-  if (oldest) {
-    const waitMs = Date.parse(oldest.createdAt) + HOUR_MS - Date.now();
-    throw tooMany(`You can share ${STORIES_PER_HOUR} stories an hour.`, waitMs);
-  }
+  await assertUnderHourlyLimit(
+    trx,
+    'content',
+    { id, authorId: user.id },
+    STORIES_PER_HOUR,
+    'stories',
+  );
 }
 
 const patientIdsOf = async (trx, doctorId) =>
@@ -87,7 +81,7 @@ export function authorRoutes(app) {
         const existing = await findHead(trx, id);
         if (existing && existing.authorId !== user.id) throw conflict('This id is already in use.');
         if (!existing) {
-          await checkMayCreate(trx, user, body.kind);
+          await checkMayCreate(trx, user, { id, kind: body.kind });
           const ours = { id, authorId: user.id, createdAt: nowIso() };
           await storeItem(trx, { ...EMPTY_DRAFT, ...body, ...ours });
         }

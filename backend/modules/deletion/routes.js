@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../domain/calendar.js';
 import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { signedOut } from '../../http/errors.js';
@@ -7,7 +8,6 @@ import { refuseIdentity } from '../accounts/signIn.js';
 import { eraseRecordsOf, fileKeysInThreadsOf } from './erase.js';
 import { doctorLeaves, patientLeaves } from './leaving.js';
 
-const HOUR_MS = 3_600_000;
 const RECHECK_FOR_MS = 48 * HOUR_MS;
 
 async function deleteAccount(app, trx, userId) {

@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { HOUR_MS } from '../../../domain/calendar.js';
 import { publish } from '../../services/liveFeed.js';
 import { attachFiles } from '../files/attachments.js';
 import { VideoRefusal } from './pipeline/refusal.js';
@@ -7,7 +8,6 @@ import { nextWaiting } from './queries.js';
 
 export const COVER_USE = 'videoCover';
 const POLL_MS = 5000;
-const HOUR_MS = 3_600_000;
 const LONGEST_PREPARATION_MS = 12 * HOUR_MS;
 const MAX_FAULTS = 3;
 const OUR_FAULT = 'The server could not prepare this video. Please upload it again.';

@@ -3,19 +3,19 @@ import { rm } from 'node:fs/promises';
 import { MAX_VIDEO_BYTES, validateVideoFile } from '../../../domain/videos.js';
 import { nowIso } from '../../database/queries.js';
 import { assertValid, invalid, tooMany } from '../../http/errors.js';
+import { FORM_OVERHEAD_BYTES } from '../../services/mediaStore.js';
 import { VideoRefusal } from './pipeline/refusal.js';
 import { runStep } from './pipeline/runStep.js';
 import { countWaiting } from './queries.js';
 
 const MAX_WAITING = 10;
-const MULTIPART_WRAPPING_BYTES = 64 * 1024;
 const INSPECTION_MS = 50_000;
 
 // The upload still holds its filming location, so it is stored under a key that nobody is told.
 // The video's own key has a row at once, for drafts to refer to, and bytes once it is ready.
 export async function acceptUpload(app, request) {
   const ownerId = request.user.id;
-  const declaredSize = Number(request.headers['content-length']) - MULTIPART_WRAPPING_BYTES;
+  const declaredSize = Number(request.headers['content-length']) - FORM_OVERHEAD_BYTES;
   assertValid(validateVideoFile({ size: declaredSize }));
   if ((await countWaiting(app.db, ownerId)) >= MAX_WAITING) {
     throw tooMany(`${MAX_WAITING} of your videos are still being prepared.`, 5 * 60_000);

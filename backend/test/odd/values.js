@@ -1,9 +1,8 @@
 // Odd values for a JSON Schema. Most fit its type, so that they reach the handler and the database.
 import fc from 'fast-check';
+import { DAY_MS } from '../../../domain/calendar.js';
 import { nowIso } from '../../database/queries.js';
 import { KNOWN_IDS } from './knownIds.js';
-
-const DAY_MS = 86_400_000;
 
 /** What JSON.stringify cannot write, or would make a failure unreadable. `expand` fills these in. */
 const WRITTEN_OUT = {
