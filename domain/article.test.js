@@ -29,6 +29,11 @@ test('HTML stays text, and entities are decoded once', () => {
   assert.equal(textOf('K &lt; 5 &amp; Na &#8805; 1 &amp;lt; &#38;lt;'), 'K < 5 & Na ≥ 1 &lt; &lt;');
 });
 
+test('an entity whose number is too long to read stays as text', () => {
+  const entity = `&#${'9'.repeat(400)};`;
+  assert.equal(textOf(`${entity} [a](http://a.example/${entity})`), `${entity} a`);
+});
+
 test('ranges with a tilde and Chinese bold read as they were meant', () => {
   assert.equal(textOf('每天3~5克，或1~2勺'), '每天3~5克，或1~2勺');
   assert.deepEqual(parseArticle('**注意：**不要')[0].spans, [

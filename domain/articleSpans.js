@@ -1,4 +1,4 @@
-import { decodeHTMLStrict } from 'entities/decode';
+import { decodeEntities } from './entities.js';
 
 const WEB_ADDRESS = /^https?:\/\/[^\s/]\S*$/i;
 const OWN_PICTURE = /^\/files\/([\w-][\w.-]{7,99})$/;
@@ -8,7 +8,7 @@ const UNSPACED_BOLD = /\*\*([^*\s][^*]*)\*\*/;
 export const spanText = (spans) => spans.map((span) => span.text).join('');
 
 function textSpans(text, style) {
-  return decodeHTMLStrict(text)
+  return decodeEntities(text)
     .split(UNSPACED_BOLD)
     .map((part, index) => ({ ...style, ...(index % 2 === 1 && { bold: true }), text: part }))
     .filter((span) => span.text !== '');
@@ -21,7 +21,7 @@ function tokenSpans(token, style) {
     case 'em':
       return toSpans(token.tokens, { ...style, italic: true });
     case 'link': {
-      const href = decodeHTMLStrict(token.href);
+      const href = decodeEntities(token.href);
       return toSpans(token.tokens, WEB_ADDRESS.test(href) ? { ...style, href } : style);
     }
     case 'image': {

@@ -64,6 +64,7 @@ for (const [form, bytes] of Object.entries(savedForms)) {
 test('tags are dropped and entities decoded, while comparisons stay', () => {
   assert.equal(textOf('{\\an8}<font color="#fff"><i>Salt</i> &amp; water</font>'), 'Salt & water');
   assert.equal(textOf('Salt <5 g, urine >500 mL, &lt;b&gt;'), 'Salt <5 g, urine >500 mL, <b>');
+  assert.equal(textOf(`&#${'9'.repeat(400)};`), `&#${'9'.repeat(400)};`);
 });
 
 test('the styling of other formats is dropped too', () => {

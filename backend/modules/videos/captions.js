@@ -1,5 +1,5 @@
-import { decodeHTMLStrict } from 'entities';
 import { parseSync } from 'subtitle';
+import { decodeEntities } from '../../../domain/entities.js';
 import { captionRefusal as refusal, checkedCueLines } from './captionLines.js';
 
 export const MAX_CAPTION_BYTES = 1024 * 1024;
@@ -62,7 +62,7 @@ function decodeLines(bytes) {
 
 function plainText(text) {
   const spaced = text.replace(/<br ?\/?>|\\n/gi, '\n').replaceAll('\\h', ' ');
-  return decodeHTMLStrict(spaced.replace(MARKUP, ''))
+  return decodeEntities(spaced.replace(MARKUP, ''))
     .split('\n')
     .map((line) => line.replace(/\s+/g, ' ').trim())
     .filter(Boolean)
