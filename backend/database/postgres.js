@@ -1,11 +1,12 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { openEventRelay } from './postgresEvents.js';
+import { runTransaction } from './postgresTransaction.js';
 import { beginWrite, finishWrite } from './transaction.js';
 
 const POOL_SIZE = 16;
 const MOST_PREPARED_STATEMENTS = 500;
-const MOST_PREPARED_PARAMETERS = 30;
+const MOST_PREPARED_PARAMETERS = 50;
 
 // Counts and averages come back as numbers, as they do from SQLite.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -34,7 +35,12 @@ export async function openPostgres(connectionString, context) {
     // A process that freezes must not hold a patient's lock for ever.
     idle_in_transaction_session_timeout: 60_000,
   };
-  const pool = new pg.Pool({ ...connection, max: POOL_SIZE, Client: PreparingClient });
+  const pool = new pg.Pool({
+    ...connection,
+    max: POOL_SIZE,
+    pipeline: true,
+    Client: PreparingClient,
+  });
   // A dropped connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
@@ -42,13 +48,9 @@ export async function openPostgres(connectionString, context) {
   const relay = await openEventRelay(connection, db, context);
 
   async function write(work) {
-    let effects;
-    const result = await db.transaction().execute(async (trx) => {
-      effects = beginWrite(trx, (key) =>
-        sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(trx),
-      );
+    const { result, effects } = await runTransaction(pool, async (trx, { events }) => {
       const value = await work(trx);
-      await relay.sendWithCommit(trx, effects.events);
+      await relay.sendWithCommit(trx, events);
       return value;
     });
     finishWrite(effects, context);
@@ -57,8 +59,11 @@ export async function openPostgres(connectionString, context) {
 
   async function writeOne(work) {
     const handle = db.withoutPlugins();
-    const effects = beginWrite(handle, () => {
-      throw new Error('A lock needs write(), not writeOne().');
+    const effects = beginWrite(handle, {
+      takeLock() {
+        throw new Error('A lock needs write(), not writeOne().');
+      },
+      dispatch: (query) => handle.executeQuery(query),
     });
     const result = await work(handle);
     relay.sendSoon(effects.events);

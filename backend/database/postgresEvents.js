@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import pg from 'pg';
+import { dispatch } from './transaction.js';
 
 const CHANNEL = 'kidney_events';
+const NOTIFY = `select pg_notify('${CHANNEL}', piece) from unnest($1::text[]) piece`;
 // NOTIFY takes under 8000 bytes. A transaction's pieces arrive together and in order.
 const PIECE_LENGTH = 7800;
 const GATHER_MS = 20;
@@ -19,8 +21,7 @@ export async function openEventRelay(connection, db, { events, log }) {
   let listener = null;
   let closed = false;
 
-  async function send(executor, batch) {
-    if (batch.length === 0) return;
+  function announcement(batch) {
     const encoded = Buffer.from(JSON.stringify(batch)).toString('base64');
     const pieces = [];
     for (let start = 0; start < encoded.length; start += PIECE_LENGTH) {
@@ -29,15 +30,13 @@ export async function openEventRelay(connection, db, { events, log }) {
       // The count keeps pieces distinct: PostgreSQL drops a repeated payload.
       pieces.push(`${self} ${sentCount++} ${position} ${encoded.slice(start, end)}`);
     }
-    await sql`select pg_notify(${CHANNEL}, piece) from unnest(${pieces}::text[]) piece`.execute(
-      executor,
-    );
+    return CompiledQuery.raw(NOTIFY, [pieces]);
   }
 
   async function sendGathered() {
     while (unsent.length > 0) {
       await sleep(GATHER_MS);
-      await send(db, unsent.splice(0)).catch((err) => log.error({ err }));
+      await db.executeQuery(announcement(unsent.splice(0))).catch((err) => log.error({ err }));
     }
     sending = null;
   }
@@ -82,7 +81,7 @@ export async function openEventRelay(connection, db, { events, log }) {
 
   await listen();
   return {
-    sendWithCommit: send,
+    sendWithCommit: (trx, batch) => batch.length > 0 && dispatch(trx, announcement(batch)),
     /** NOTIFY makes commits queue for one lock, so single statements share a later one. */
     sendSoon(batch) {
       if (batch.length === 0) return;

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { conflict, invalid } from '../http/errors.js';
+import { invalid } from '../http/errors.js';
 import { isStorable } from '../http/schemas.js';
 
 export const nowIso = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString();
@@ -40,23 +40,6 @@ export async function paginate(query, { limit, cursor }, keys, direction = 'desc
   const values = keys.map((key) => rows[limit - 1][key.split('.').at(-1)]);
   const nextCursor = Buffer.from(JSON.stringify(values)).toString('base64url');
   return { items: rows.slice(0, limit), nextCursor };
-}
-
-/** Inserts a row whose id the client may have made. A repeat gives back the stored row. */
-export async function insertOnce(trx, table, row, ownerColumn) {
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto(table)
-    .values(row)
-    .onConflict((clash) => clash.column('id').doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows > 0) return { created: true, row };
-  const stored = await trx
-    .selectFrom(table)
-    .selectAll()
-    .where('id', '=', row.id)
-    .executeTakeFirst();
-  if (stored?.[ownerColumn] !== row[ownerColumn]) throw conflict('This id is already in use.');
-  return { created: false, row: stored };
 }
 
 export const searchWords = (search) => search.toLowerCase().match(/\S+/g)?.slice(0, 10) ?? [''];

@@ -45,8 +45,11 @@ export async function openSqlite(file, context) {
 
   async function runInSavepoint(job) {
     const trx = writer.withoutPlugins();
-    // Writes already run one at a time, so a lock has nothing to do.
-    const effects = beginWrite(trx, async () => {});
+    const effects = beginWrite(trx, {
+      // Writes already run one at a time, so a lock has nothing to do.
+      takeLock() {},
+      dispatch: (query) => trx.executeQuery(query),
+    });
     writing.exec('savepoint job');
     try {
       const result = await job.work(trx);

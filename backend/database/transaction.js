@@ -1,8 +1,8 @@
 const open = new WeakMap();
 
 /** Engines call this to give a write its list of things to do once it has committed. */
-export function beginWrite(trx, takeLock) {
-  const effects = { events: [], callbacks: [], held: new Set(), takeLock };
+export function beginWrite(trx, { takeLock, dispatch }) {
+  const effects = { events: [], callbacks: [], held: new Set(), takeLock, dispatch };
   open.set(trx, effects);
   return effects;
 }
@@ -30,6 +30,12 @@ export async function lock(trx, key) {
   if (!held.has(key)) await takeLock(key);
   held.add(key);
 }
+
+/**
+ * Runs a compiled statement whose outcome nobody reads. Later statements see its effect, and its
+ * failure fails the write, but on PostgreSQL this resolves without waiting for the reply.
+ */
+export const dispatch = (trx, query) => effectsOf(trx).dispatch(query);
 
 /** Raises an event on `database.events` in every server process, after the commit. */
 export function emit(trx, name, data) {

@@ -73,6 +73,25 @@ test('another patient’s id is refused without showing their reading', async ()
   assert.deepEqual([status, Object.keys(body)], [409, ['error']]);
 });
 
+test('ordinary readings that arrive together each get their own answer', async () => {
+  const [patient, other] = [await people.patient(), await people.patient()];
+  const taken = await other.must.post('/vitals', bp(110, 70));
+  const twice = { ...bp(125, 80), id: randomUUID() };
+  const pulses = Array.from({ length: 80 }, (_, index) => vital('heartRate', 45 + index));
+  const bodies = [twice, twice, { ...bp(126, 81), id: taken.id }, ...pulses];
+  const replies = await Promise.all(bodies.map((body) => patient.post('/vitals', body)));
+
+  const [first, second, refused, ...rest] = replies;
+  assert.deepEqual([first.status, second.status].sort(), [200, 201]);
+  assert.equal(refused.status, 409);
+  assert.deepEqual(
+    rest.map(({ status, body }) => [status, body.value]),
+    pulses.map(({ value }) => [201, value]),
+  );
+  assert.equal((await itemsAt(patient, '/vitals?limit=100')).length, 81);
+  assert.deepEqual(await itemsAt(other, '/vitals'), [taken]);
+});
+
 test('a deleted reading is emptied, and a late repeat neither restores it nor alerts again', async () => {
   const patient = await people.patient();
   const body = { ...bp(190, 100), id: randomUUID(), note: 'private' };

@@ -1,4 +1,5 @@
 import { preparedRow } from '../../database/prepared.js';
+import { lock } from '../../database/transaction.js';
 import { findVerifiedDoctor } from '../doctors/queries.js';
 
 export const findUser = (db, userId) =>
@@ -15,6 +16,12 @@ const patientById = preparedRow((db, { patientId }) =>
 
 /** The profile with the patient's `id` and `displayName`. */
 export const findPatient = (db, patientId) => patientById(db, { patientId });
+
+/** Takes the patient's lock and reads the profile under it, in one round trip. */
+export async function lockPatient(trx, patientId) {
+  const [, patient] = await Promise.all([lock(trx, patientId), findPatient(trx, patientId)]);
+  return patient;
+}
 
 export const findDoctorProfile = (db, doctorId) =>
   db.selectFrom('doctorProfiles').selectAll().where('userId', '=', doctorId).executeTakeFirst();

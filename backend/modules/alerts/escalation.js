@@ -1,6 +1,7 @@
 // A socket cannot wake a closed app, so an adviser who is away or silent gets a mail or SMS.
 // Each message is a row, written with its alert and deleted once the relay has taken it.
 import { REMINDER_DELAY_MS } from '../../../domain/alerts.js';
+import { addRows } from '../../database/inserts.js';
 import { nowIso } from '../../database/queries.js';
 import { afterCommit } from '../../database/transaction.js';
 import { findUser } from '../accounts/queries.js';
@@ -29,7 +30,7 @@ export async function scheduleMessages(app, trx, { patient, batchId }) {
     rows.push({ ...shared, kind: 'away', dueAt: nowIso() });
     afterCommit(trx, () => app.jobs.run(ESCALATION_JOB));
   }
-  await trx.insertInto('alertMessages').values(rows).execute();
+  await addRows(trx, 'alertMessages', rows);
 }
 
 const isStillWaiting = (db, { patientId, doctorId, batchId }) =>

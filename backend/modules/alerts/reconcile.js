@@ -1,9 +1,9 @@
-// await reconcileAlerts(app, trx, patientId, findings)
+// await reconcileAlerts(app, trx, patient, findings)
 //
 // Call it once inside the `app.write` that saves, edits or deletes values, with a finding for each
 // value that was touched or re-checked, critical or not. It creates, corrects, reopens or marks
 // alerts, and sends the patient and the adviser at most one notification each. A repeat does
-// nothing. It takes the patient's lock, and runs no query when every finding is new and ordinary.
+// nothing. `patient` is the profile, read under the patient's lock.
 //
 //   sourceType            'vital' or 'lab'
 //   sourceId              the reading's or lab item's id, which must survive an edit
@@ -18,9 +18,8 @@
 //   deleted?              needs only sourceType and sourceId beside it
 import { randomUUID } from 'node:crypto';
 import { alertChange, priorityOf } from '../../../domain/alerts.js';
+import { addRows } from '../../database/inserts.js';
 import { inChunks } from '../../database/queries.js';
-import { lock } from '../../database/transaction.js';
-import { findPatient } from '../accounts/queries.js';
 import { announceAlerts, publishAlertChange } from './announce.js';
 import { scheduleMessages } from './escalation.js';
 import { findPlaceInList, moveUpList } from './listPlace.js';
@@ -74,15 +73,12 @@ function applyChange({ alert, finding, change }, raising) {
   return { change, row: { ...row, priority: priorityOf(row) } };
 }
 
-export async function reconcileAlerts(app, trx, patientId, allFindings) {
+export async function reconcileAlerts(app, trx, patient, allFindings) {
   const findings = allFindings.filter((finding) => finding.critical || !finding.isNew);
-  if (findings.length === 0) return;
-  await lock(trx, patientId);
-  const bySource = await alertsBySource(trx, patientId, findings);
+  const bySource = await alertsBySource(trx, patient.id, findings);
   const steps = findings.flatMap((finding) => plan(finding, bySource.get(sourceKey(finding))));
   if (steps.length === 0) return;
 
-  const patient = await findPatient(trx, patientId);
   const raising = { patient, now: new Date(), batchId: randomUUID() };
   const results = steps.map((step) => applyChange(step, raising));
   const rowsOf = (...changes) =>
@@ -90,16 +86,14 @@ export async function reconcileAlerts(app, trx, patientId, allFindings) {
   for (const { id, ...columns } of rowsOf('reopen', 'reword', 'correct', 'markDeleted')) {
     await trx.updateTable('alerts').set(columns).where('id', '=', id).execute();
   }
-  for (const rows of inChunks(rowsOf('create'))) {
-    await trx.insertInto('alerts').values(rows).execute();
-  }
+  await addRows(trx, 'alerts', rowsOf('create'));
 
   if (results.every(({ change }) => change === 'create')) {
     await moveUpList(trx, patient, rowsOf('create'));
-  } else await findPlaceInList(trx, patientId);
+  } else await findPlaceInList(trx, patient.id);
 
   const raised = rowsOf('create', 'reopen');
-  if (raised.length === 0) return publishAlertChange(trx, patientId, patient.adviserDoctorId);
+  if (raised.length === 0) return publishAlertChange(trx, patient.id, patient.adviserDoctorId);
   await announceAlerts(trx, patient, raised);
   if (patient.adviserDoctorId && raised.some((alert) => !alert.pastResult)) {
     await scheduleMessages(app, trx, raising);

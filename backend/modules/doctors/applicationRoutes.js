@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isUniqueViolation } from '../../database/failures.js';
-import { insertOnce, nowIso, paginate } from '../../database/queries.js';
+import { insertOnce } from '../../database/inserts.js';
+import { nowIso, paginate } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { conflict, forbidden, notFound } from '../../http/errors.js';
 import { idParams, page } from '../../http/schemas.js';

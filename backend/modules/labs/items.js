@@ -87,7 +87,8 @@ const toFinding = ({ row, level, summary, emergency }, isNew) => ({
 
 /** Replaces the `stored` rows with `items`. The caller holds the patient's lock. */
 export async function replaceItems(app, trx, report, items, stored) {
-  const rows = toRows(report, items, stored, await findPatient(trx, report.patientId));
+  const patient = await findPatient(trx, report.patientId);
+  const rows = toRows(report, items, stored, patient);
   const assessed = await assess(trx, report, rows, stored);
   const own = assessed.filter(({ row }) => row.reportId === report.id);
   const moved = assessed.filter(({ row, note }) => row.reportId !== report.id && row.note !== note);
@@ -103,7 +104,7 @@ export async function replaceItems(app, trx, report, items, stored) {
   }
 
   const isAmong = (list, { id }) => list.some((row) => row.id === id);
-  await reconcileAlerts(app, trx, report.patientId, [
+  await reconcileAlerts(app, trx, patient, [
     ...own.map((each) => toFinding(each, !isAmong(stored, each.row))),
     ...moved.map((each) => toFinding(each, false)),
     ...stored

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readLabReport } from '../../../domain/labReport.js';
-import { insertOnce, nowIso } from '../../database/queries.js';
+import { insertOnce } from '../../database/inserts.js';
+import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { assertValid, notFound } from '../../http/errors.js';
 import { publish } from '../../services/liveFeed.js';

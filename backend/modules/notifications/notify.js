@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { inChunks, nowIso } from '../../database/queries.js';
+import { addRows } from '../../database/inserts.js';
+import { nowIso } from '../../database/queries.js';
 import { publish } from '../../services/liveFeed.js';
 
 /**
@@ -23,5 +24,5 @@ export async function notifyEach(trx, wordings) {
     });
     return recipients.map((userId) => ({ userId, aboutUserId: about, ...notification }));
   });
-  for (const chunk of inChunks(rows)) await trx.insertInto('notifications').values(chunk).execute();
+  await addRows(trx, 'notifications', rows);
 }

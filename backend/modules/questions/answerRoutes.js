@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mayAnswer, validateAnswer } from '../../../domain/questions.js';
-import { insertOnce, nowIso, paginate } from '../../database/queries.js';
+import { insertOnce } from '../../database/inserts.js';
+import { nowIso, paginate } from '../../database/queries.js';
 import { assertValid, forbidden } from '../../http/errors.js';
 import { idParams, listQuery, page } from '../../http/schemas.js';
 import { notify } from '../notifications/notify.js';

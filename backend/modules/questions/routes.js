@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { QUESTIONS_PER_HOUR, validateQuestion } from '../../../domain/questions.js';
 import { assertUnderHourlyLimit } from '../../database/hourlyLimit.js';
-import { insertOnce, nowIso, paginate } from '../../database/queries.js';
+import { insertOnce } from '../../database/inserts.js';
+import { nowIso, paginate } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { assertValid } from '../../http/errors.js';
 import { idParams, page } from '../../http/schemas.js';

@@ -1,20 +1,18 @@
 import { assessVital, formatVital } from '../../../domain/vitals.js';
-import { findPatient } from '../accounts/queries.js';
 import { updateReading, weightAfter, weightBefore } from './queries.js';
 
 const sourceOf = (row) => ({ sourceType: 'vital', sourceId: row.id });
 
 export const deletionOf = (row) => ({ ...sourceOf(row), deleted: true });
 
-async function assess(trx, row) {
+async function assess(trx, patient, row) {
   if (row.type !== 'weight') return assessVital(row);
-  const previous = await weightBefore(trx, row);
-  return assessVital(row, previous, previous && (await findPatient(trx, row.patientId)));
+  return assessVital(row, await weightBefore(trx, row), patient);
 }
 
 /** Checks a stored reading, brings its `critical` up to date, and describes it for the alerts. */
-export async function check(trx, row) {
-  const { level, summary, onHaemodialysis } = await assess(trx, row);
+export async function check(trx, patient, row) {
+  const { level, summary, onHaemodialysis } = await assess(trx, patient, row);
   const critical = level === 'critical';
   if (critical !== Boolean(row.critical))
     await updateReading(trx, row.id, { critical: Number(critical) });
@@ -30,11 +28,11 @@ export async function check(trx, row) {
 }
 
 /** A weight that arrives at or leaves a place changes what the next one is compared with. */
-export async function checkWeightsAfter(trx, places) {
+export async function checkWeightsAfter(trx, patient, places) {
   const findings = new Map();
   for (const place of places.filter(({ type }) => type === 'weight')) {
     const next = await weightAfter(trx, place);
-    if (next && next.id !== place.id) findings.set(next.id, await check(trx, next));
+    if (next && next.id !== place.id) findings.set(next.id, await check(trx, patient, next));
   }
   return [...findings.values()];
 }

@@ -2,7 +2,7 @@ import { done, idParams } from '../../http/schemas.js';
 import { resolvePatientId } from '../doctors/recordAccess.js';
 import { latestReadings, listReadings, readTrend } from './queries.js';
 import * as schemas from './schemas.js';
-import { createReading, deleteReading, editReading } from './writes.js';
+import { deleteReading, editReading, readingCreator } from './writes.js';
 
 export default async function vitals(app) {
   function serveRead(url, querystring, shape, read) {
@@ -15,6 +15,7 @@ export default async function vitals(app) {
   serveRead('/vitals/latest', schemas.patientQuery, schemas.readingsPage, latestReadings);
   serveRead('/vitals/trend', schemas.trendQuery, schemas.trend, readTrend);
 
+  const createReading = readingCreator(app);
   const byPatient = (schema) => ({ config: { roles: ['patient'] }, schema });
 
   app.post(
@@ -24,7 +25,7 @@ export default async function vitals(app) {
       response: { 200: schemas.repeatedReading, 201: schemas.reading },
     }),
     async ({ user, body }, reply) => {
-      const { created, row } = await createReading(app, user, body);
+      const { created, row } = await createReading(user, body);
       return reply.code(created ? 201 : 200).send(row.deletedAt ? { ...row, deleted: true } : row);
     },
   );

@@ -5,10 +5,11 @@ import {
   validateVital,
   VITALS,
 } from '../../../domain/vitals.js';
-import { insertOnce } from '../../database/queries.js';
-import { lock } from '../../database/transaction.js';
+import { gathered } from '../../database/gathered.js';
+import { insertEachOnce, insertOnce, ROWS_PER_INSERT } from '../../database/inserts.js';
 import { assertValid, invalid, notFound } from '../../http/errors.js';
 import { publish } from '../../services/liveFeed.js';
+import { lockPatient } from '../accounts/queries.js';
 import { reconcileAlerts } from '../alerts/reconcile.js';
 import { check, checkWeightsAfter, deletionOf } from './findings.js';
 import { findOwnReading, updateReading } from './queries.js';
@@ -27,54 +28,65 @@ function columnsOf(reading, now) {
   return columns;
 }
 
-const announce = (trx, patient) =>
-  publish(trx, [patient.id, patient.adviserId], { type: 'changed', refresh: ['vitals'] });
+const announce = (trx, { id, adviserDoctorId }) =>
+  publish(trx, [id, adviserDoctorId], { type: 'changed', refresh: ['vitals'] });
 
 // The lock keeps two writes from each missing the other's weight.
-const writeInTurn = (app, patient, work) =>
-  app.write(async (trx) => {
-    await lock(trx, patient.id);
-    return work(trx);
-  });
+const writeInTurn = (app, user, work) =>
+  app.write(async (trx) => work(trx, await lockPatient(trx, user.id)));
 
-export function createReading(app, patient, body) {
-  const now = new Date();
-  const columns = columnsOf(body, now);
-  const row = {
-    id: body.id ?? randomUUID(),
-    patientId: patient.id,
-    type: body.type,
-    unit: VITALS[body.type].unit,
-    ...columns,
-    critical: Number(assessVital(body).level === 'critical'),
-    createdAt: now.toISOString(),
-  };
-
-  const insert = (trx) => insertOnce(trx, 'vitals', row, 'patientId');
-  if (!row.critical && row.type !== 'weight') {
-    return app.writeOne(async (trx) => {
-      const outcome = await insert(trx);
-      if (outcome.created) announce(trx, patient);
-      return outcome;
+/** Readings that can raise no alert need no lock, so those that arrive together share an insert. */
+function createOrdinarySaver(app) {
+  const saveTogether = (entries) =>
+    app.writeOne(async (trx) => {
+      const rows = entries.map(({ row }) => row);
+      const outcomes = await insertEachOnce(trx, 'vitals', rows, 'patientId');
+      for (const { user } of entries.filter((_, index) => outcomes[index].created)) {
+        announce(trx, { id: user.id, adviserDoctorId: user.adviserId });
+      }
+      return outcomes;
     });
-  }
+  return gathered(saveTogether, ROWS_PER_INSERT);
+}
 
-  return writeInTurn(app, patient, async (trx) => {
-    const outcome = await insert(trx);
+const saveAndCheck = (app, row) =>
+  app.write(async (trx) => {
+    const [patient, outcome] = await Promise.all([
+      lockPatient(trx, row.patientId),
+      insertOnce(trx, 'vitals', row, 'patientId'),
+    ]);
     if (!outcome.created) return outcome;
-    const finding = { ...(await check(trx, row)), isNew: true };
-    await reconcileAlerts(app, trx, patient.id, [
+    const finding = { ...(await check(trx, patient, row)), isNew: true };
+    await reconcileAlerts(app, trx, patient, [
       finding,
-      ...(await checkWeightsAfter(trx, [row])),
+      ...(await checkWeightsAfter(trx, patient, [row])),
     ]);
     // Last, so that the alert is the first frame to leave.
     announce(trx, patient);
     return { created: true, row: { ...row, critical: finding.critical } };
   });
+
+/** Gives `createReading(user, body)`. */
+export function readingCreator(app) {
+  const saveOrdinary = createOrdinarySaver(app);
+  return (user, body) => {
+    const now = new Date();
+    const row = {
+      id: body.id ?? randomUUID(),
+      patientId: user.id,
+      type: body.type,
+      unit: VITALS[body.type].unit,
+      ...columnsOf(body, now),
+      critical: Number(assessVital(body).level === 'critical'),
+      createdAt: now.toISOString(),
+    };
+    const mayAlert = row.critical || row.type === 'weight';
+    return mayAlert ? saveAndCheck(app, row) : saveOrdinary({ user, row });
+  };
 }
 
-export const editReading = (app, patient, id, changes) =>
-  writeInTurn(app, patient, async (trx) => {
+export const editReading = (app, user, id, changes) =>
+  writeInTurn(app, user, async (trx, patient) => {
     const before = await findOwnReading(trx, patient.id, id);
     if (!before || before.deletedAt)
       throw notFound('This reading has been deleted, or was never saved.');
@@ -88,17 +100,17 @@ export const editReading = (app, patient, id, changes) =>
     if (Object.keys(columns).every((name) => name === 'note' || row[name] === before[name]))
       return row;
 
-    const finding = await check(trx, row);
-    await reconcileAlerts(app, trx, patient.id, [
+    const finding = await check(trx, patient, row);
+    await reconcileAlerts(app, trx, patient, [
       finding,
-      ...(await checkWeightsAfter(trx, [before, row])),
+      ...(await checkWeightsAfter(trx, patient, [before, row])),
     ]);
     return { ...row, critical: finding.critical };
   });
 
 /** The emptied row stays, so that a late repeat of its create cannot bring it back. */
-export const deleteReading = (app, patient, id) =>
-  writeInTurn(app, patient, async (trx) => {
+export const deleteReading = (app, user, id) =>
+  writeInTurn(app, user, async (trx, patient) => {
     const row = await findOwnReading(trx, patient.id, id);
     if (!row) throw notFound();
     if (row.deletedAt) return;
@@ -109,8 +121,8 @@ export const deleteReading = (app, patient, id) =>
       deletedAt: new Date().toISOString(),
     });
     announce(trx, patient);
-    await reconcileAlerts(app, trx, patient.id, [
+    await reconcileAlerts(app, trx, patient, [
       deletionOf(row),
-      ...(await checkWeightsAfter(trx, [row])),
+      ...(await checkWeightsAfter(trx, patient, [row])),
     ]);
   });
