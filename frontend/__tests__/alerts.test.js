@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { boundPair, highPressure } from '../../testing/criticalValues.js';
-import { useLiveStatus } from '../services/pushChannel';
 import {
   launchApp,
-  openAppAs,
+  openLive,
   people,
   phone,
   setOnline,
@@ -15,12 +14,6 @@ import {
 
 const SEEK_CARE = 'Seek care promptly; this app is not an emergency service.';
 const UNSENT = 'Your doctor has not been told yet';
-
-async function openLive(person, path) {
-  await openAppAs(person, path);
-  await waitFor(() => expect(useLiveStatus.getState().status).toBe('live'));
-  await waitFor(() => expect(phone.permission).toBe('granted'));
-}
 
 async function enterHighPressure() {
   await tap('Add blood pressure');

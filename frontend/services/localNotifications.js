@@ -17,32 +17,49 @@ Notifications.setNotificationHandler({
   }),
 });
 
-function permissionOf({ granted, canAskAgain, status }) {
-  if (granted) return 'granted';
-  return status === 'undetermined' && canAskAgain ? 'undetermined' : 'denied';
+// Resolves to whether alerts can sound on their channel, which the user may have turned down.
+async function setUpChannels() {
+  if (Platform.OS !== 'android') return true;
+  const channels = await Promise.all(
+    Object.entries(CHANNELS).map(([id, channel]) =>
+      Notifications.setNotificationChannelAsync(id, { ...channel, enableVibrate: true }),
+    ),
+  );
+  // Android 7 has no channels, and gives null.
+  const alerts = channels.find((channel) => channel?.id === 'alerts');
+  return !alerts || alerts.importance >= Notifications.AndroidImportance.DEFAULT;
 }
 
+// Allowed but silenced counts as denied, since the cure is the same: the phone's settings.
 export async function readPermission() {
   // Android shows its permission prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    await Promise.all(
-      Object.entries(CHANNELS).map(([id, channel]) =>
-        Notifications.setNotificationChannelAsync(id, channel),
-      ),
-    );
-  }
-  return permissionOf(await Notifications.getPermissionsAsync());
+  const channelSounds = await setUpChannels();
+  const { status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+  // Android 13 and later say "denied" before the user has ever been asked.
+  if (status !== 'granted') return canAskAgain ? 'undetermined' : 'denied';
+  return channelSounds && ios?.allowsSound !== false ? 'granted' : 'denied';
 }
 
-export const requestPermission = async () =>
-  permissionOf(await Notifications.requestPermissionsAsync());
+export async function requestPermission() {
+  await Notifications.requestPermissionsAsync();
+  return readPermission();
+}
 
 export const openPermissionSettings = () => Linking.openSettings();
 
-export function showNotification({ id, title, body, link, channel = 'updates' }) {
+export const contentOf = ({ title, body, link }, channel) => ({
+  title,
+  body,
+  data: { link },
+  sound: true,
+  // On iOS, Focus and the scheduled summary hold back anything that is not time-sensitive.
+  interruptionLevel: channel === 'updates' ? 'active' : 'timeSensitive',
+});
+
+export function showNotification({ id, channel = 'updates', ...message }) {
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { link }, sound: true },
+    content: contentOf(message, channel),
     trigger: Platform.OS === 'android' ? { channelId: channel } : null,
   });
 }

@@ -1,12 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { hourAndMinute } from '../../domain/calendar.js';
 import { REMINDER_MESSAGE } from '../../domain/reminders.js';
-import { readPermission } from './localNotifications';
+import { contentOf, readPermission } from './localNotifications';
 import { useSession } from './session';
 
 const PREFIX = 'dose-';
-const { title, body, link } = REMINDER_MESSAGE;
-const content = { title, body, data: { link }, sound: true };
+const content = contentOf(REMINDER_MESSAGE, 'reminders');
 
 function triggerFor({ repeats, time, weekday, at }) {
   const { DAILY, WEEKLY, DATE } = Notifications.SchedulableTriggerInputTypes;
@@ -29,6 +28,8 @@ async function schedule(plan, token) {
   for (const [identifier, reminder] of wanted) {
     // Signing out has cancelled everything, and nothing may be added after it.
     if (useSession.getState().token !== token) return;
+    // iOS refuses a time that has just passed, which would cost every reminder after this one.
+    if (!reminder.repeats && reminder.at <= Date.now()) continue;
     const trigger = { ...triggerFor(reminder), channelId: 'reminders' };
     await Notifications.scheduleNotificationAsync({ identifier, content, trigger });
   }

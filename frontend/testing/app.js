@@ -1,6 +1,15 @@
-import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { peopleOn } from '../../testing/people.js';
 import { App } from '../App';
+import { useLiveStatus } from '../services/pushChannel';
 import { startSession, useSession } from '../services/session';
 import { phone } from './phone';
 
@@ -24,9 +33,21 @@ export async function openAppAs(person, path) {
   await launchApp(path);
 }
 
+export async function openLive(person, path) {
+  await openAppAs(person, path);
+  await waitFor(() => expect(useLiveStatus.getState().status).toBe('live'));
+  await waitFor(() => expect(phone.permission).toBe('granted'));
+}
+
 export function setOnline(online) {
   phone.online = online;
-  act(() => phone.networkListeners.forEach((listener) => listener({ isConnected: online })));
+  act(() => void NetInfo.refresh());
+}
+
+// 'background' or 'active'.
+export function setAppState(state) {
+  phone.appState = state;
+  act(() => phone.appStateListeners.forEach((listener) => listener(state)));
 }
 
 // The last match is the topmost: a dialog's button before the one that opened it.
@@ -38,5 +59,7 @@ export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export function tapNotification(request) {
-  act(() => phone.tapListeners.forEach((listener) => listener({ notification: { request } })));
+  const response = { notification: { request } };
+  phone.lastTap = response;
+  act(() => phone.tapListeners.forEach((listener) => listener(response)));
 }

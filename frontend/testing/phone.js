@@ -1,17 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 // The state of the stand-in phone.
-export const phone = { networkListeners: new Set(), tapListeners: new Set() };
+export const phone = {
+  networkListeners: new Set(),
+  tapListeners: new Set(),
+  appStateListeners: new Set(),
+};
 
 export async function resetPhone() {
   Object.assign(phone, {
+    appState: 'active',
     online: true,
+    linkType: 'wifi',
+    socket: null,
     link: null,
     // eslint-disable-next-line no-restricted-globals -- this runs in Node
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     keychain: new Map(),
     permission: 'undetermined',
     answerToPermissionPrompt: 'granted',
+    allowsSound: true,
+    lastTap: null,
     channels: new Map(),
     shown: [],
     scheduled: new Map(),

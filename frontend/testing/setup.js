@@ -9,6 +9,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/AppState/AppState', () => require('./mocks/appState'));
 jest.mock('@react-native-community/netinfo', () => require('./mocks/netinfo'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
@@ -30,7 +31,7 @@ jest.mock('expo-image', () => {
   };
 });
 
-global.WebSocket = require('ws');
+global.WebSocket = require('./mocks/webSocket').PhoneSocket;
 require('axios').defaults.adapter = 'http';
 
 // Replies from a real server arrive outside act(), which React would otherwise report each time.
