@@ -1,9 +1,15 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-export function onForeground(listener) {
+function onAppState(wanted, listener) {
   const subscription = AppState.addEventListener(
     'change',
-    (state) => state === 'active' && listener(),
+    (state) => state === wanted && listener(),
   );
   return () => subscription.remove();
 }
+
+export const onForeground = (listener) => onAppState('active', listener);
+
+// iOS stops an app soon after it is left. Android and browsers let it go on hearing its socket.
+export const onSuspend = (listener) =>
+  onAppState('background', () => Platform.OS === 'ios' && listener());

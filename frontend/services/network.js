@@ -1,12 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
-import { SERVER_URL } from './serverUrl';
+import { onForeground } from './foreground';
 
-// The default reachability check calls Google.
-NetInfo.configure({
-  reachabilityUrl: `${SERVER_URL}/health`,
-  reachabilityTest: async (response) => response.ok,
-});
+// The reachability check calls Google every minute, and its answer is not used.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
-// A clinic's server may be on a network with no internet, so any link counts as online.
-export const watchNetwork = (report) =>
-  NetInfo.addEventListener(({ isConnected }) => report(isConnected !== false));
+export function watchNetwork(report) {
+  // A clinic's server may be on a network with no internet, so any link counts as online.
+  // `isConnected` would not do: it is false for a kind of link that the library does not know.
+  const stopListening = NetInfo.addEventListener(({ type }) => report(type !== 'none'));
+  // iOS tells an app in the background of no change, and a stale "offline" would hold the outbox.
+  const stopRefreshing = onForeground(() => NetInfo.refresh());
+  return () => {
+    stopListening();
+    stopRefreshing();
+  };
+}

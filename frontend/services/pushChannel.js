@@ -5,6 +5,7 @@ import { useSession } from './session';
 
 // A link can die without closing, so the app asks the server for a sign of life this often.
 const PING_MS = 20_000;
+const ANSWER_AT_WAKE_MS = 4000;
 
 // "connecting" until the first attempt ends, then "live" or "lost".
 export const useLiveStatus = create(() => ({ status: 'connecting' }));
@@ -15,10 +16,12 @@ let socket = null;
 let failures = 0;
 let retryTimer;
 let pingTimer;
+let answerTimer;
 
 function disconnect() {
   clearTimeout(retryTimer);
   clearInterval(pingTimer);
+  clearTimeout(answerTimer);
   if (!socket) return;
   socket.onopen = socket.onmessage = socket.onclose = null;
   socket.close();
@@ -45,6 +48,7 @@ function connect() {
   };
   socket.onmessage = ({ data }) => {
     heard = true;
+    clearTimeout(answerTimer);
     const event = JSON.parse(data);
     if (event.type === 'ready') {
       failures = 0;
@@ -69,6 +73,10 @@ export const pushChannel = {
   },
   unregister() {
     registered = false;
+    pushChannel.rest();
+  },
+  // Closes the link until `wake`, so that the server mails an alert that this app could not sound.
+  rest() {
     failures = 0;
     disconnect();
     useLiveStatus.setState({ status: 'connecting' });
@@ -77,9 +85,13 @@ export const pushChannel = {
     handlers.add(handler);
     return () => handlers.delete(handler);
   },
-  // Skips the backoff when there is reason to think that the link is back.
+  // After time away or offline: skips the backoff, or checks that the old link still answers.
   wake() {
-    if (registered && !socket) connect();
+    if (!registered) return;
+    if (!socket) return connect();
+    if (!pushChannel.send({ type: 'ping' })) return;
+    clearTimeout(answerTimer);
+    answerTimer = setTimeout(retryLater, ANSWER_AT_WAKE_MS);
   },
   // Returns false when there is no live link.
   send(frame) {

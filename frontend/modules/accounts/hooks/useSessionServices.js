@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { meQuery, syncTimeZone } from '../../../services/accounts';
 import { onOnline } from '../../../services/connection';
 import { wipeUserData } from '../../../services/deviceData';
-import { onForeground } from '../../../services/foreground';
+import { onForeground, onSuspend } from '../../../services/foreground';
 import { followLiveUpdates } from '../../../services/liveUpdates';
 import { flushOutbox, openOutbox } from '../../../services/outbox';
 import { pushChannel } from '../../../services/pushChannel';
@@ -36,6 +36,7 @@ export function useSessionServices() {
       openOutbox(id),
       followLiveUpdates(),
       onOnline(resume),
+      onSuspend(pushChannel.rest),
       onForeground(resume),
       onForeground(() => refresh()),
     ];
