@@ -12,8 +12,17 @@ export const FILES_FOLDER = 'files';
 export const FORM_OVERHEAD_BYTES = 64 * 1024;
 const UNUSED_LIFETIME_MS = 7 * 24 * HOUR_MS;
 
+// React Native percent-encodes the name of a file that it uploads.
+function decoded(name) {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
 const cleanName = (name) =>
-  (name ?? '')
+  decoded(name ?? '')
     .replace(/\p{Cc}/gu, '')
     .slice(-120)
     .toWellFormed() || 'file';

@@ -17,6 +17,11 @@ const incoming = () => readdirSync(dirname(app.media.tempPath()));
 const attach = (id, keys, extra) =>
   app.write((trx) => attachFiles(trx, { type: 'note', id, ownerId: patient.id, keys, ...extra }));
 
+test('a name that a phone percent-encoded is decoded, and a bare percent sign stays', async () => {
+  for (const name of [encodeURIComponent('化验单 50%.pdf'), '化验单 50%.pdf'])
+    assert.equal((await patient.must.upload({ bytes: PDF, name })).name, '化验单 50%.pdf');
+});
+
 test('a file is judged by its content and comes back privately under its name', async () => {
   const { key, ...details } = await patient.must.upload({ bytes: PDF, name: '化验单.png' });
   assert.deepEqual(details, { mimeType: 'application/pdf', name: '化验单.png', size: PDF.length });
