@@ -28,15 +28,22 @@ export async function pickPdfs() {
 
 // Saving afresh also drops the place where the photo was taken.
 async function shrink({ uri, name }) {
-  let image = await ImageManipulator.manipulate(uri).renderAsync();
-  if (Math.max(image.width, image.height) > MAX_IMAGE_SIDE) {
-    const longSide = image.width >= image.height ? 'width' : 'height';
-    image = await ImageManipulator.manipulate(uri)
-      .resize({ [longSide]: MAX_IMAGE_SIDE })
-      .renderAsync();
+  const context = ImageManipulator.manipulate(uri);
+  // A decoded photo takes 50 MB or more, which a phone frees late unless it is told to.
+  const held = [context];
+  try {
+    let image = await context.renderAsync();
+    held.push(image);
+    if (Math.max(image.width, image.height) > MAX_IMAGE_SIDE) {
+      const longSide = image.width >= image.height ? 'width' : 'height';
+      image = await context.resize({ [longSide]: MAX_IMAGE_SIDE }).renderAsync();
+      held.push(image);
+    }
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+    return { uri: saved.uri, name: `${name.replace(/\.\w+$/, '')}.jpg`, mimeType: 'image/jpeg' };
+  } finally {
+    held.forEach((each) => each.release());
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-  return { uri: saved.uri, name: `${name.replace(/\.\w+$/, '')}.jpg`, mimeType: 'image/jpeg' };
 }
 
 export const isImage = (file) => file.mimeType.startsWith('image/');

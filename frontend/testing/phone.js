@@ -28,6 +28,11 @@ export async function resetPhone() {
     freeBytes: 2 ** 33,
     halfway: null,
     player: null,
+    keptAwake: new Set(),
+    cameraAllowed: true,
+    picked: null,
+    heldImages: new Set(),
+    datePicker: null,
   });
   await AsyncStorage.clear();
 }

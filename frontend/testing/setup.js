@@ -11,10 +11,15 @@ jest.mock(
 );
 jest.mock('react-native/Libraries/AppState/AppState', () => require('./mocks/appState'));
 jest.mock('@react-native-community/netinfo', () => require('./mocks/netinfo'));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => require('./mocks/datePicker'));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
+jest.mock('expo-camera', () => require('./mocks/camera'));
+jest.mock('expo-image-picker', () => require('./mocks/pickers'));
+jest.mock('expo-document-picker', () => require('./mocks/pickers'));
+jest.mock('expo-image-manipulator', () => require('./mocks/imageManipulator'));
+jest.mock('expo-keep-awake', () => require('./mocks/keepAwake'));
 jest.mock('expo-video', () => require('./mocks/video'));
 jest.mock('expo-speech', () => require('./mocks/speech'));
 jest.mock('expo-linking', () => ({ getLinkingURL: () => require('./phone').phone.link }));
@@ -32,7 +37,8 @@ jest.mock('expo-image', () => {
 });
 
 global.WebSocket = require('./mocks/webSocket').PhoneSocket;
-require('axios').defaults.adapter = 'http';
+global.FormData = require('react-native/Libraries/Network/FormData').default;
+require('axios').defaults.adapter = require('./mocks/networking').phoneAdapter;
 
 // Replies from a real server arrive outside act(), which React would otherwise report each time.
 const reportError = console.error;

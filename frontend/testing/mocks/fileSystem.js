@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { randomUUID } from 'node:crypto';
 import { clientFor } from '../../../testing/client.js';
 import { phone } from '../phone';
 
@@ -7,6 +8,13 @@ const halfway = (signal) =>
     signal?.addEventListener('abort', () => reject(new Error('The operation was aborted.')));
     Promise.resolve(phone.halfway?.()).then(resolve, reject);
   });
+
+// For the stand-ins of the modules that write to the cache.
+export function cacheFile(folder, ending, bytes) {
+  const file = new File(Paths.cache, folder, `${randomUUID()}.${ending}`);
+  file.write(bytes);
+  return file.uri;
+}
 
 export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
@@ -64,6 +72,7 @@ export class File extends Entry {
     return this.textSync();
   }
   moveSync(destination) {
+    if (destination.exists) throw new Error('Destination already exists');
     destination.write(phone.files.get(this.uri));
     this.delete();
     this.uri = destination.uri;

@@ -9,6 +9,7 @@ class Player extends EventEmitter {
   status = 'idle';
   playing = false;
   released = false;
+  preservesPitch = Platform.OS === 'ios';
   #time = 0;
   #rate = 1;
   #wanted = false;
@@ -93,9 +94,13 @@ class Player extends EventEmitter {
   }
 }
 
-export function useVideoPlayer(source) {
+export function useVideoPlayer(source, setUp) {
   const written = JSON.stringify(source);
-  const player = useMemo(() => new Player(JSON.parse(written)), [written]);
+  const player = useMemo(() => {
+    const made = new Player(JSON.parse(written));
+    setUp?.(made);
+    return made;
+  }, [written]); // eslint-disable-line react-hooks/exhaustive-deps -- as in the library
   useEffect(() => () => void (player.released = true), [player]);
   return player;
 }
