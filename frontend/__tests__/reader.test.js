@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { publishItem } from '../../testing/content.js';
 import { createReadingPlace, TOP } from '../modules/content/readingPlace';
 import { useOutboxStore } from '../services/outbox';
@@ -43,11 +43,17 @@ test('read aloud follows the language, and repeats the sentence after a pause', 
   await tap('Read aloud');
   act(() => Speech.speak.mock.lastCall[1].onDone());
   expect(screen.getByTestId('spoken')).toHaveTextContent('少吃盐。');
+  expect(phone.keptAwake.size).toBe(1);
   await tap('Pause');
   expect(Speech.stop).toHaveBeenCalled();
+  expect(phone.keptAwake.size).toBe(0);
   await tap('Speed 1×');
   await tap('Resume');
-  const options = expect.objectContaining({ language: 'zh-CN', rate: 0.75 });
+  const options = expect.objectContaining({
+    language: Platform.OS === 'android' ? 'zh' : 'zh-CN',
+    rate: 0.75,
+    useApplicationAudioSession: false,
+  });
   expect(Speech.speak).toHaveBeenLastCalledWith('少吃盐。', options);
   act(() => Speech.speak.mock.lastCall[1].onError());
   expect(screen.getByText(/No voice could read this/)).toBeOnTheScreen();

@@ -64,6 +64,7 @@ describe('the player', () => {
 
     await tap('Play');
     expect([phone.player.playing, phone.player.playbackRate]).toEqual([true, 1.5]);
+    expect(phone.player.preservesPitch).toBe(true);
     expect(await AsyncStorage.getItem('player-settings')).toContain('"speed":1.5');
   });
 

@@ -5,6 +5,10 @@ export function moveFocus(element) {
   element.focus({ preventScroll: true });
 }
 
+export const voiceOptions = (language) => ({ language });
+
+export function stayAwake() {}
+
 export const sharing = {
   label: 'Copy the link',
   doneLabel: 'Link copied',

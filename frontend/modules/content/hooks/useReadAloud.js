@@ -1,6 +1,7 @@
 import * as Speech from 'expo-speech';
 import { useEffect, useMemo, useState } from 'react';
 import { speechOf } from '../../../../domain/articleText.js';
+import { stayAwake, voiceOptions } from '../readerPlatform';
 import { useReaderSettings } from './useReaderSettings';
 
 const SILENT = { at: null, paused: false, failed: false };
@@ -12,6 +13,7 @@ export function useReadAloud(blocks, onShow) {
   const { text, language, index = null } = sentences[at] ?? {};
   const speaking = text !== undefined && !paused && onShow;
 
+  useEffect(() => (speaking ? stayAwake() : undefined), [speaking]);
   useEffect(() => {
     if (!speaking) return;
     let underWay = true;
@@ -20,7 +22,8 @@ export function useReadAloud(blocks, onShow) {
       underWay = false;
     };
     const onError = endWith({ failed: true });
-    Speech.speak(text, { language, rate, onDone: endWith({ at: at + 1 }), onError });
+    const onDone = endWith({ at: at + 1 });
+    Speech.speak(text, { ...voiceOptions(language), rate, onDone, onError });
     return () => {
       if (underWay) Speech.stop();
       underWay = false;

@@ -10,10 +10,13 @@ import { Controls } from './Controls';
 import { FullScreenPlayer } from './FullScreenPlayer';
 import { Picture, Trouble } from './Picture';
 
+// Android's default makes a faster or slower voice higher or lower too.
+const keepPitch = (player) => (player.preservesPitch = true);
+
 export function Player({ item, playback, settings }) {
   const { width, height } = item.video;
   const source = useStore(playback.store, (state) => state.source);
-  const player = useVideoPlayer(source);
+  const player = useVideoPlayer(source, keepPitch);
   const [full, setFull] = useState(false);
   const leaveFull = useCallback(() => setFull(false), []);
   useEffect(() => (source ? playback.attach(player) : undefined), [playback, player, source]);
