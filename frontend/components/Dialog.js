@@ -18,6 +18,7 @@ export function Dialog({ title, onClose, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
           contentContainerStyle={[styles.centre, clearOfBars]}
         >
           <Surface elevation={2} style={styles.sheet}>

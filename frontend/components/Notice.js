@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space, tones } from '../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
@@ -7,6 +8,7 @@ import { Text } from './Text';
 export function Notice({ tone = 'info', icon, title, message, children }) {
   const { color, background, icon: toneIcon } = tones[tone];
   const urgent = tone === 'critical' || tone === 'error';
+  useAnnouncement(urgent && [title, message].filter(Boolean).join(' '));
   return (
     <View
       role={urgent ? 'alert' : undefined}

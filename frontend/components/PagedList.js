@@ -19,6 +19,7 @@ export function PagedList({ query, items, header, footer, empty, renderItem, wid
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       tabIndex={0}
       contentContainerStyle={useColumnStyle(width)}
       onEndReached={() => !query.isError && loadMore()}

@@ -19,6 +19,8 @@ export function Screen({ width, style, ...props }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // Only with this does React Native scroll the field in use above an iOS keyboard.
+      automaticallyAdjustKeyboardInsets
       tabIndex={0}
       contentContainerStyle={[useColumnStyle(width), style]}
       {...props}

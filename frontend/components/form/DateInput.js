@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { formatDate } from '../../services/dates';
 import { Button, IconButton } from '../Button';
@@ -38,6 +38,14 @@ export function DateInput({ label, mode, optional, value, onChange }) {
     onChange(format(date, pattern));
   }
 
+  // Given a new handler, Android's open dialog jumps back to `value`, losing what was chosen.
+  const latestChoose = useRef(choose);
+  useEffect(() => {
+    latestChoose.current = choose;
+  });
+  const onValueChange = useCallback((_event, date) => latestChoose.current(date, inline), [inline]);
+  const onDismiss = useCallback(() => setPicked(null), []);
+
   return (
     <>
       <Row style={inputStyles.box}>
@@ -56,12 +64,11 @@ export function DateInput({ label, mode, optional, value, onChange }) {
       </Row>
       {picked && (
         <DateTimePicker
-          testID="date-picker"
           mode={mode}
           value={picked}
           display={inline ? 'spinner' : 'default'}
-          onValueChange={(_event, date) => choose(date, inline)}
-          onDismiss={() => setPicked(null)}
+          onValueChange={onValueChange}
+          onDismiss={onDismiss}
         />
       )}
       {picked && inline && (

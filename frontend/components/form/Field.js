@@ -1,9 +1,11 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../theme';
 import { Stack } from '../Layout';
 import { Text } from '../Text';
 
 // The label above a control and the message below it.
 export function Field({ label, hint, error, style, children }) {
+  useAnnouncement(error);
   return (
     <Stack gap="xs" style={style}>
       {Boolean(label) && <Text variant="strong">{label}</Text>}
