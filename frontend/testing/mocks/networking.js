@@ -13,6 +13,8 @@ function partBytes({ headers, uri }) {
 
 // An axios adapter that sends React Native's own FormData as its native side does.
 export function phoneAdapter(config) {
+  // As axios's XMLHttpRequest adapter, which phones use, does.
+  if (config.data === undefined) config.headers.setContentType(null);
   if (!config.data?.getParts) return overHttp(config);
   const parts = config.data.getParts().flatMap(partBytes);
   config.headers.setContentType(`multipart/form-data; boundary=${BOUNDARY}`);
