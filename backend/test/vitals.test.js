@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { clientFor } from '../../testing/client.js';
 import { bp, hoursAgo, vital } from '../../testing/readings.js';
 import { testServer } from './support/server.js';
+import { upgradedServer } from './support/upgrade.js';
 
 const { people, db } = await testServer();
 const itemsAt = async (person, path) => (await person.must.get(path)).items;
@@ -53,6 +55,36 @@ test('a time up to a day ahead is recorded as the server’s now', async () => {
   const before = hoursAgo(0);
   const { measuredAt } = await patient.must.post('/vitals', vital('weight', 70, hoursAgo(-23)));
   assert.ok(before <= measuredAt && measuredAt <= hoursAgo(0));
+});
+
+test('a fast clock’s time that is sent again neither moves the reading nor alerts again', async () => {
+  const patient = await people.patient();
+  const ahead = bp(190, 100, hoursAgo(-2));
+  const saved = await patient.must.post('/vitals', ahead);
+  const path = `/vitals/${saved.id}`;
+  assert.deepEqual(await patient.must.patch(path, ahead), saved);
+  assert.equal((await itemsAt(patient, '/notifications')).length, 1);
+
+  const later = { measuredAt: hoursAgo(-3) };
+  const moved = await patient.must.patch(path, later);
+  await patient.must.patch(path, { note: '' });
+  assert.ok(moved.measuredAt > saved.measuredAt);
+  assert.deepEqual(await patient.must.patch(path, later), moved);
+  assert.equal((await itemsAt(patient, '/notifications')).length, 2);
+});
+
+test('readings stored before fast clocks’ times were kept open whole and can be edited', async (t) => {
+  const { url, filled } = await upgradedServer(t, '017-fast-clock-time', {
+    async fill(server) {
+      const { must, token } = await server.people.patient();
+      return { token, saved: await must.post('/vitals', { ...bp(190, 100), note: 'Dizzy' }) };
+    },
+    undo: (trx) => trx.schema.alterTable('vitals').dropColumn('fastClockTime').execute(),
+  });
+  const patient = clientFor(url, filled.token);
+  assert.deepEqual(await itemsAt(patient, '/vitals'), [filled.saved]);
+  const edited = await patient.must.patch(`/vitals/${filled.saved.id}`, { diastolic: 101 });
+  assert.deepEqual(edited, { ...filled.saved, diastolic: 101 });
 });
 
 test('a create repeated at once makes one reading, one alert and one notification', async () => {

@@ -16,12 +16,19 @@ import { findOwnReading, updateReading } from './queries.js';
 
 const NO_NUMBERS = { systolic: null, diastolic: null, value: null };
 
-/** The columns that a patient decides. A time from a fast phone clock becomes the server's now. */
-function columnsOf(reading, now) {
+/** A time from a fast phone clock becomes the server's now, and sending it again moves nothing. */
+function timeColumns(sent, now, stored) {
+  if (stored && [stored.measuredAt, stored.fastClockTime].includes(sent)) return {};
+  if (Date.parse(sent) <= now) return { measuredAt: sent, fastClockTime: null };
+  return { measuredAt: now.toISOString(), fastClockTime: sent };
+}
+
+/** The columns that a patient decides. */
+function columnsOf(reading, now, stored) {
   assertValid(validateVital(reading, now.getTime() + FAST_CLOCK_ALLOWANCE_MS));
   const columns = {
     ...NO_NUMBERS,
-    measuredAt: Date.parse(reading.measuredAt) > now ? now.toISOString() : reading.measuredAt,
+    ...timeColumns(reading.measuredAt, now, stored),
     note: reading.note || null,
   };
   for (const { name } of VITALS[reading.type].fields) columns[name] = reading[name];
@@ -93,7 +100,7 @@ export const editReading = (app, user, id, changes) =>
     if (changes.type && changes.type !== before.type) {
       throw invalid({ type: 'A reading cannot change its type. Delete it and add a new one.' });
     }
-    const columns = columnsOf({ ...before, ...changes }, new Date());
+    const columns = columnsOf({ ...before, ...changes }, new Date(), before);
     const row = { ...before, ...columns };
     await updateReading(trx, id, columns);
     announce(trx, patient);
