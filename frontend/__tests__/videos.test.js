@@ -8,7 +8,7 @@ import { usePlayerSettings } from '../modules/videos/hooks/usePlayerSettings';
 import { queryClient } from '../services/queries';
 import { signOut } from '../services/accounts';
 import { sendVideo } from '../services/videoTransport';
-import { launchApp, openAppAs, people, phone, setOnline, tap } from '../testing/app';
+import { launchApp, openAppAs, people, phone, setAppState, setOnline, tap } from '../testing/app';
 
 jest.mock('expo-screen-orientation', () => ({
   OrientationLock: { LANDSCAPE: 5 },
@@ -66,6 +66,15 @@ describe('the player', () => {
     expect([phone.player.playing, phone.player.playbackRate]).toEqual([true, 1.5]);
     expect(phone.player.preservesPitch).toBe(true);
     expect(await AsyncStorage.getItem('player-settings')).toContain('"speed":1.5');
+  });
+
+  test('does not start to sound after the app is left while it buffers', async () => {
+    await openLesson();
+    await tap('Play');
+    act(() => phone.player.stall());
+    setAppState('background');
+    act(() => phone.player.recover());
+    expect(phone.player.playing).toBe(false);
   });
 
   test('moves by button, seek bar and transcript, and the caption follows', async () => {

@@ -89,6 +89,9 @@ class Player extends EventEmitter {
   stall() {
     this.#update('loading');
   }
+  recover() {
+    this.#update('readyToPlay');
+  }
   advance(seconds) {
     if (this.playing) this.#time += seconds * this.#rate;
   }

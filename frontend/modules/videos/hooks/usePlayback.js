@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { resumeSecond } from '../../../../domain/playback.js';
 import { createPlayback } from '../playback';
 
@@ -32,7 +32,11 @@ export function usePlayback({ item, startAt, speed, onProgress, onPosition }) {
 
   // An app in the background may be closed without another word.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', playback.report);
+    const subscription = AppState.addEventListener('change', (state) => {
+      // expo-video pauses a phone's video by itself, but on Android not one that is buffering.
+      if (state === 'background' && Platform.OS !== 'web') playback.pause();
+      playback.report();
+    });
     return () => subscription.remove();
   }, [playback]);
 
