@@ -5,6 +5,7 @@ import { Dialog } from '../../../components/Dialog';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { SearchBox } from '../../../components/SearchBox';
+import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
 import { useSearch } from '../../../hooks/useSearch';
 import { feedQuery } from '../../../services/content';
@@ -35,9 +36,7 @@ export function OwnContentPicker({ title, accepts = () => true, onPick, onClose 
           )
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button variant="text" label="Show more" onPress={() => query.fetchNextPage()} />
-      )}
+      <ShowMore query={query} />
       <Button variant="outlined" label="Cancel" onPress={onClose} />
     </Dialog>
   );

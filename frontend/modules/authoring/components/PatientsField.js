@@ -6,14 +6,16 @@ import { Field } from '../../../components/form/Field';
 import { Row } from '../../../components/Layout';
 import { QueryState } from '../../../components/QueryState';
 import { SearchBox } from '../../../components/SearchBox';
+import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
 import { useSearch } from '../../../hooks/useSearch';
-import { itemsOf, listQuery } from '../../../services/queries';
+import { patientsQuery } from '../../../services/patients';
+import { itemsOf } from '../../../services/queries';
 
 export function PatientsField({ form }) {
   const { field, fieldState } = useController({ control: form.control, name: 'patientIds' });
   const { q, box } = useSearch();
-  const query = useInfiniteQuery(listQuery('/patients', { q }));
+  const query = useInfiniteQuery(patientsQuery(q));
   const patients = itemsOf(query.data);
   const chosen = field.value;
   const choose = (ids) => field.onChange([...new Set([...chosen, ...ids])]);
@@ -50,9 +52,7 @@ export function PatientsField({ form }) {
           )
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button variant="outlined" label="Show more" onPress={() => query.fetchNextPage()} />
-      )}
+      <ShowMore query={query} />
     </Field>
   );
 }

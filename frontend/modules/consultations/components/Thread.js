@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
-import { Button } from '../../../components/Button';
 import { NotForEmergencies } from '../../../components/NotForEmergencies';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { ShowMore } from '../../../components/ShowMore';
 import { closeConsultation } from '../../../services/consultations';
 import { useUser } from '../../../services/session';
 import { useThread } from '../hooks/useThread';
@@ -23,14 +23,7 @@ export function Thread({ consultation }) {
   return (
     <Screen ref={screenRef}>
       <RequestCard consultation={consultation} />
-      {query.hasNextPage && (
-        <Button
-          variant="outlined"
-          label="Show earlier messages"
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} label="Show earlier messages" />
       <QueryState query={query}>
         {() =>
           messages.map((message) => (

@@ -1,10 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { ActionButton } from '../../../components/ActionButton';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
+import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
 import { formatMoment } from '../../../services/dates';
 import { actOnApplication, pendingApplicationsQuery } from '../../../services/doctors';
@@ -41,14 +41,7 @@ export function Applications() {
       <QueryState query={query}>
         {() => applications.map((each) => <ApplicationCard key={each.id} application={each} />)}
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="outlined"
-          label="More applications"
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} label="More applications" />
     </>
   );
 }
