@@ -1,46 +1,70 @@
-import { FlatList, Platform, View } from 'react-native';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
+import { today } from '../services/dates';
 import { itemsOf } from '../services/queries';
-import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Stack } from './Layout';
 import { QueryState, readableData } from './QueryState';
-import { useColumnStyle } from './Screen';
+import { RowList } from './RowList';
+import { ShowMore } from './ShowMore';
+
+// A row that moves up makes new objects of all that it passes, so rows are compared by value.
+// They are also drawn again on a new `day`, since they may say "Today".
+const Row = memo(
+  function Row({ Card, props }) {
+    return <Card {...props} />;
+  },
+  (before, after) => replaceEqualDeep(before, after) === before,
+);
+
+function rowsOf(items, keyExtractor, renderItem) {
+  const day = today();
+  // An item that moved between the loads of two pages is on both.
+  const byKey = new Map(items.map((item) => [keyExtractor(item), item]));
+  return [...byKey].map(([key, item]) => {
+    const { type, props } = renderItem(item);
+    return { key, view: <Row Card={type} props={props} day={day} /> };
+  });
+}
 
 // A whole screen over a listQuery, with endless scroll. `items` overrides the rows, to add unsent ones.
-export function PagedList({ query, items, header, footer, empty, renderItem, width, ...props }) {
-  const rows = items ?? itemsOf(readableData(query));
-  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+export function PagedList(props) {
+  const {
+    query,
+    items,
+    header,
+    footer,
+    empty,
+    renderItem,
+    keyExtractor = (item) => item.id,
+  } = props;
+  const rows = rowsOf(items ?? itemsOf(readableData(query)), keyExtractor, renderItem);
+  const mayLoadMore = query.hasNextPage && query.fetchStatus === 'idle' && !query.isError;
+  const state = (
+    <QueryState query={query}>{() => rows.length === 0 && <EmptyState {...empty} />}</QueryState>
+  );
+  // Under a long list, nobody would see that it is out of date.
+  const stale = query.isRefetchError;
 
   return (
-    <FlatList
-      data={rows}
-      // On web the list's window can stay at its first ten rows, hiding the rest, so all are drawn.
-      initialNumToRender={Platform.OS === 'web' ? Math.max(rows.length, 1) : undefined}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-      tabIndex={0}
-      contentContainerStyle={useColumnStyle(width)}
-      onEndReached={() => !query.isError && loadMore()}
-      ListHeaderComponent={header ? <Stack gap="lg">{header}</Stack> : null}
-      ListFooterComponent={
+    <RowList
+      rows={rows}
+      onEndReached={mayLoadMore ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined}
+      header={
+        header || stale ? (
+          <Stack gap="lg">
+            {header}
+            {stale && state}
+          </Stack>
+        ) : null
+      }
+      footer={
         <Stack gap="lg">
-          <QueryState query={query}>
-            {() => (rows.length ? <View /> : <EmptyState {...empty} />)}
-          </QueryState>
-          {query.hasNextPage && (
-            <Button
-              variant="outlined"
-              label="Show more"
-              busy={query.isFetchingNextPage}
-              onPress={loadMore}
-            />
-          )}
+          {!stale && state}
+          <ShowMore query={query} />
           {footer}
         </Stack>
       }
-      {...props}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { listQuery, oneQuery } from './queries';
 
-export const patientsQuery = (q) => listQuery('/patients', { q });
+// Each alert refetches the loaded pages one after another, so a long list must have few of them.
+export const patientsQuery = (q) => listQuery('/patients', { q }, { limit: 500 });
 export const patientQuery = (id) => oneQuery(`/patients/${id}`);

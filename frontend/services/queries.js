@@ -14,9 +14,11 @@ export const oneQuery = (url, params = {}) => ({
   queryFn: () => api.get(url, { params }),
 });
 
-export const listQuery = (url, params = {}) => ({
+// `laterPages` are the params that differ after the first page.
+export const listQuery = (url, params = {}, laterPages = {}) => ({
   queryKey: [resourceOf(url), url, params, 'pages'],
-  queryFn: ({ pageParam }) => api.get(url, { params: { ...params, cursor: pageParam } }),
+  queryFn: ({ pageParam }) =>
+    api.get(url, { params: { ...params, ...(pageParam && laterPages), cursor: pageParam } }),
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
 });

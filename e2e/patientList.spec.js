@@ -1,0 +1,60 @@
+import { highPressure } from '../testing/criticalValues.js';
+import { button, expect, field, people, test, text } from './support/app.js';
+
+const COUNT = 60;
+const NAMES = Array.from({ length: COUNT }, (_, n) => `Patient ${10 + n}`);
+const isFirstPage = (url) => url.pathname === '/patients' && !url.searchParams.has('cursor');
+const isLaterPage = (url) => url.pathname === '/patients' && url.searchParams.has('cursor');
+const rows = (page) => page.getByRole('button', { name: /born 1960/ }).getByText(/^Patient \d+$/);
+
+async function doctorWithPatients() {
+  const doctor = await people.doctor();
+  const patients = await Promise.all(NAMES.map((displayName) => people.patient({ displayName })));
+  await Promise.all(patients.map((patient) => people.bind(patient, doctor)));
+  return { doctor, patients };
+}
+
+test('every patient is listed, in a browser that is never idle and after a live alert', async ({
+  open,
+}) => {
+  const { doctor, patients } = await doctorWithPatients();
+  const page = await open(doctor, '/me');
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.goto('/app/patients');
+  await expect(rows(page)).toHaveText(NAMES.slice(0, 50));
+
+  await text(page, 'Patient 59').scrollIntoViewIfNeeded();
+  await expect(rows(page)).toHaveText(NAMES);
+  await patients.at(-1).must.post('/vitals', highPressure());
+  await expect(rows(page)).toHaveText([NAMES.at(-1), ...NAMES.slice(0, -1)]);
+  await expect(rows(page).first().locator('..')).toContainText('1 open alert');
+
+  await rows(page).last().click();
+  await expect(text(page, 'Latest vitals')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(rows(page).last()).toBeInViewport();
+  await field(page, 'Search patients').fill('63');
+  await expect(rows(page)).toHaveText(['Patient 63']);
+});
+
+test('a failed page says so at the end of the list, and a failed refresh at its top', async ({
+  open,
+}) => {
+  const { doctor, patients } = await doctorWithPatients();
+  const page = await open(doctor, '/patients', { viewport: { width: 1280, height: 800 } });
+  await expect(rows(page)).toHaveCount(50);
+  const warning = text(page, 'This may be out of date');
+
+  await page.route(isLaterPage, (route) => route.abort());
+  await text(page, 'Patient 59').scrollIntoViewIfNeeded();
+  await expect(warning).toBeVisible();
+  await page.unroute(isLaterPage);
+  await button(page, 'Show more').click();
+  await expect(rows(page)).toHaveCount(COUNT);
+
+  await field(page, 'Search patients').scrollIntoViewIfNeeded();
+  await page.route(isFirstPage, (route) => route.abort());
+  await patients[0].must.post('/vitals', highPressure());
+  await expect(warning).toBeInViewport();
+  await expect(rows(page)).toHaveCount(COUNT);
+});
