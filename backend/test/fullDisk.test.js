@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { TINY_PNG } from '../../testing/client.js';
 import { peopleOn } from '../../testing/people.js';
+import { startPostgres } from '../../testing/postgres.js';
 import { vital } from '../../testing/readings.js';
 import { startServerProcess } from '../../testing/serverProcess.js';
 import { needsPostgres, testServer } from './support/server.js';
@@ -83,5 +84,23 @@ test(
     assert.equal((await patient.post('/vitals', criticalPulse())).status, 201);
     disk.free();
     assert.equal((await patient.upload()).status, 201);
+  },
+);
+
+test(
+  'a full disk under PostgreSQL refuses saves, stays readable and recovers',
+  { skip: needsPostgres || cannotMount },
+  async (t) => {
+    const disk = mountSmallDisk();
+    const postgres = await startPostgres({ folder: disk.folder });
+    t.after(() => postgres.remove().finally(disk.remove));
+    const server = await startServerProcess({ env: { DATABASE_URL: postgres.url } });
+    t.after(() => server.stop());
+    const people = peopleOn(server);
+    const [patient, other] = [await people.patient(), await people.patient()];
+    // Gives each table its first page, so that some saves still fit.
+    await other.must.post('/vitals', criticalPulse());
+    disk.fill();
+    await saveThenFree(patient, disk.free);
   },
 );

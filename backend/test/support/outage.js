@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
-/** A TCP proxy before the test database, so that it can go away without a real restart. */
+/** A TCP proxy before the test database, so that one server's link to it can be cut. */
 export async function startDatabaseProxy(databaseUrl) {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set();
