@@ -1,4 +1,8 @@
 import DataLoader from 'dataloader';
+import { prepared } from './prepared.js';
+
+// A few lengths, so that each statement is used often enough to keep its plan.
+const KEY_COUNTS = [1, 4, 16, 32];
 
 /**
  * Gives a function of one input. The calls of one turn of the event loop become one call of
@@ -11,4 +15,22 @@ export function gathered(work, maxBatchSize) {
     batchScheduleFn: setImmediate,
   });
   return (input) => loader.load(input);
+}
+
+/** Gives `(key) => row`. `build(db, keys)` selects each row's own as `key`. */
+export function gatheredLookUp(db, build) {
+  const queries = KEY_COUNTS.map((length) =>
+    prepared((db, keys) =>
+      build(
+        db,
+        Array.from({ length }, (_, at) => keys[at]),
+      ),
+    ),
+  );
+  return gathered(async (keys) => {
+    const size = KEY_COUNTS.findIndex((count) => count >= keys.length);
+    const padded = Array.from({ length: KEY_COUNTS[size] }, (_, at) => keys[at] ?? keys[0]);
+    const { rows } = await queries[size](db, padded);
+    return keys.map((key) => rows.find((row) => row.key === key));
+  }, KEY_COUNTS.at(-1));
 }

@@ -33,6 +33,20 @@ test('signing out ends that session and its socket, and leaves the others', asyn
   assert.equal((await tablet.get('/me')).status, 401);
 });
 
+test('requests that arrive together are each taken for their own sender', async () => {
+  const users = [];
+  for (let count = 0; count < 6; count += 1) users.push(await people.patient());
+  await users[2].must.post('/auth/sign-out');
+  for (const count of [3, 6, 70]) {
+    const senders = Array.from({ length: count }, (_, index) => users[index % users.length]);
+    const replies = await Promise.all(senders.map((sender) => sender.get('/me')));
+    assert.deepEqual(
+      replies.map(({ status, body }) => body.id ?? status),
+      senders.map((sender) => (sender === users[2] ? 401 : sender.id)),
+    );
+  }
+});
+
 test('a session is extended by use, and ends when left unused', async () => {
   const person = await people.patient();
   await setExpiry(person, DAY_MS);

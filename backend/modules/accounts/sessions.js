@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../../domain/calendar.js';
-import { preparedRow } from '../../database/prepared.js';
+import { gatheredLookUp } from '../../database/gathered.js';
 import { inChunks, nowIso } from '../../database/queries.js';
 import { emit } from '../../database/transaction.js';
 
@@ -27,23 +27,21 @@ export async function startSession(trx, userId) {
   return token;
 }
 
-const lookUpBy = (column) =>
-  preparedRow((db, { value }) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .leftJoin('patientProfiles as patient', 'patient.userId', 'users.id')
-      .leftJoin('doctorProfiles as doctor', 'doctor.userId', 'users.id')
-      .select(['sessions.id as sessionId', 'expiresAt', 'users.id', 'displayName'])
-      .select(['email', 'phone', 'stage', 'adviserDoctorId', 'verifyState'])
-      .where(column, '=', value)
-      .where('deletedAt', 'is', null),
-  );
-const byTokenHash = lookUpBy('tokenHash');
-const bySessionId = lookUpBy('sessions.id');
+const sessionsBy = (column) => (db, keys) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('patientProfiles as patient', 'patient.userId', 'users.id')
+    .leftJoin('doctorProfiles as doctor', 'doctor.userId', 'users.id')
+    .select([`${column} as key`, 'sessions.id as sessionId', 'expiresAt', 'users.id'])
+    .select(['displayName', 'email', 'phone', 'stage', 'adviserDoctorId', 'verifyState'])
+    .where(column, 'in', keys)
+    .where('deletedAt', 'is', null);
 
 export function createSessions(app) {
   const moderators = new Set(app.settings.moderators);
+  const byTokenHash = gatheredLookUp(app.db, sessionsBy('tokenHash'));
+  const bySessionId = gatheredLookUp(app.db, sessionsBy('sessions.id'));
 
   function roleOf(row) {
     if (moderators.has(row.email ?? row.phone)) return 'moderator';
@@ -64,7 +62,7 @@ export function createSessions(app) {
       .catch((err) => app.log.error({ err }));
 
   async function find(lookUp, value) {
-    const row = await lookUp(app.db, { value });
+    const row = await lookUp(value);
     const leftMs = row ? Date.parse(row.expiresAt) - Date.now() : 0;
     if (leftMs <= 0) return null;
     if (leftMs < LIFETIME_MS - DAY_MS) await extend(row.sessionId);
