@@ -118,3 +118,32 @@ test('the author sees bound patients by name, and only until the binding ends', 
   assert.deepEqual([after.items, after.others.asked], [[], 1]);
   assert.deepEqual(await titles(patient, 'recommended=true'), []);
 });
+
+test('the counts of a course’s learners agree with the list', async () => {
+  const { people } = server;
+  const doctor = await people.doctor();
+  const lessons = [await publishItem(doctor), await publishItem(doctor)];
+  const lessonIds = lessons.map((lesson) => lesson.id);
+  const course = await publishItem(doctor, { kind: 'course', lessonIds });
+  const understand = (patient, { id }) => patient.must.put(`/content/${id}/understood`);
+  const ask = (patient, { id }) => server.app.write((trx) => markAsked(trx, patient.id, id));
+  const journeys = [
+    ['notOpened'],
+    ['started', [understand, lessons[0]], [ask, lessons[1]]],
+    ['finished', [understand, lessons[0]], [understand, lessons[1]]],
+    ['understood', [ask, course], [understand, lessons[0]], [understand, course]],
+    ['asked', [understand, course], [ask, course]],
+    ['asked', [ask, course]],
+  ];
+  for (const [n, [, ...steps]] of journeys.entries()) {
+    const patient = await people.patient({ displayName: `Pat ${n}` });
+    await people.bind(patient, doctor);
+    for (const [step, item] of steps) await step(patient, item);
+  }
+  const { items, totals } = await doctor.must.get(`/content/${course.id}/learners`);
+  assert.deepEqual(
+    items.map(({ state }) => state),
+    journeys.map(([state]) => state),
+  );
+  assert.deepEqual(totals, { notOpened: 1, started: 1, finished: 1, understood: 1, asked: 2 });
+});

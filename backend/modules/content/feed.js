@@ -1,7 +1,8 @@
 import { paginate } from '../../database/queries.js';
 import { CARD_COLUMNS, toCards } from './cards.js';
+import { markIsDone } from './progress.js';
 import { matchingSearch } from './search.js';
-import { onlyPublic } from './visibility.js';
+import { onlyPublic, rowIsPublic } from './visibility.js';
 
 const progressIn = (eb, userId, itemColumn) =>
   eb
@@ -10,10 +11,8 @@ const progressIn = (eb, userId, itemColumn) =>
     .where('mark.userId', '=', userId)
     .whereRef('mark.contentId', '=', itemColumn);
 
-function isDone(eb, userId, itemColumn) {
-  const done = (mark) => mark('mark.finished', '=', 1).or('mark.understoodAt', 'is not', null);
-  return eb.exists(progressIn(eb, userId, itemColumn).where(done));
-}
+const isDone = (eb, userId, itemColumn) =>
+  eb.exists(progressIn(eb, userId, itemColumn).where(markIsDone));
 
 function isLeftToDo(eb, userId) {
   const lessonsLeft = eb
@@ -25,7 +24,8 @@ function isLeftToDo(eb, userId) {
     .where('lesson.hidden', '=', 0)
     .where((inner) => inner.not(isDone(inner, userId, 'lessonId')));
   return eb.and([
-    eb.not(isDone(eb, userId, 'content.id')),
+    eb('contentProgress.finished', '=', 0),
+    eb('contentProgress.understoodAt', 'is', null),
     eb.or([eb('content.kind', '!=', 'course'), eb.exists(lessonsLeft)]),
   ]);
 }
@@ -40,8 +40,15 @@ const PERSONAL_LISTS = [
 export async function listContent(db, user, filters) {
   if (filters.adviser && !user.adviserId) return { items: [], nextCursor: null };
   let query = db.selectFrom('content').select(CARD_COLUMNS);
-  query = filters.mine ? query.where('authorId', '=', user.id) : onlyPublic(query);
-  let order = filters.mine ? 'content.updatedAt' : 'content.publishedAt';
+  if (filters.tag) {
+    query = query
+      .innerJoin('contentTags', 'contentTags.contentId', 'content.id')
+      .where('tag', '=', filters.tag);
+  }
+  // A tag's rows carry the author and date too, and their index finds a rare tag at once.
+  const source = filters.tag ? 'contentTags' : 'content';
+  let order = filters.mine ? 'content.updatedAt' : `${source}.publishedAt`;
+  if (!filters.mine) query = onlyPublic(query);
 
   for (const [, table, column] of PERSONAL_LISTS.filter(([name]) => filters[name])) {
     order = `${table}.${column}`;
@@ -51,14 +58,10 @@ export async function listContent(db, user, filters) {
       .select(order);
   }
   if (filters.inProgress) query = query.where((eb) => isLeftToDo(eb, user.id));
-  if (filters.adviser) query = query.where('authorId', '=', user.adviserId);
-  for (const name of ['authorId', 'kind', 'topic']) {
+  const authors = [filters.mine && user.id, filters.adviser && user.adviserId, filters.authorId];
+  for (const id of authors.filter(Boolean)) query = query.where(`${source}.authorId`, '=', id);
+  for (const name of ['kind', 'topic']) {
     if (filters[name]) query = query.where(name, '=', filters[name]);
-  }
-  if (filters.tag) {
-    const tagged = (eb) =>
-      eb.selectFrom('contentTags').select('tag').where('tag', '=', filters.tag);
-    query = query.where((eb) => eb.exists(tagged(eb).whereRef('contentId', '=', 'content.id')));
   }
   if (filters.q) {
     query = query.where(await matchingSearch(db, filters.q, { withDrafts: filters.mine }));
@@ -71,10 +74,20 @@ export async function listContent(db, user, filters) {
 /** How many of the adviser's items this patient has never opened. */
 export async function countUnread(db, user) {
   if (!user.adviserId) return 0;
-  const { count } = await onlyPublic(db.selectFrom('content'))
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where('authorId', '=', user.adviserId)
-    .where((eb) => eb.not(eb.exists(progressIn(eb, user.id, 'content.id'))))
+  const countOf = (table) =>
+    db
+      .selectFrom(table)
+      .select((eb) => eb.fn.countAll().as('count'))
+      .where('authorId', '=', user.adviserId);
+  const isOpened = (eb) => eb.exists(progressIn(eb, user.id, 'content.id'));
+  // Counted this way, only the few items that are not public need a look for a mark.
+  const { publicOrOpened, opened } = await db
+    .selectNoFrom([
+      countOf('content')
+        .where((eb) => eb.or([rowIsPublic(eb), isOpened(eb)]))
+        .as('publicOrOpened'),
+      countOf('contentProgress').where('userId', '=', user.id).as('opened'),
+    ])
     .executeTakeFirst();
-  return Number(count);
+  return publicOrOpened - opened;
 }

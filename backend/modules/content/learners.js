@@ -1,8 +1,9 @@
-import { courseProgress, LEARNER_STATES, learnerState } from '../../../domain/progress.js';
+import { courseProgress, learnerState } from '../../../domain/progress.js';
 import { nowIso, paginate } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { forbidden } from '../../http/errors.js';
 import { notify } from '../notifications/notify.js';
+import { countLearners } from './learnerCounts.js';
 import { presentProgress } from './progress.js';
 import { onlyPublic } from './visibility.js';
 
@@ -12,68 +13,63 @@ export const boundPatients = (db, doctorId) =>
     .select('patientProfiles.userId as patientId')
     .where('adviserDoctorId', '=', doctorId);
 
-const patientsProgress = (db, contentIds) =>
-  db
-    .selectFrom('contentProgress')
-    .innerJoin('patientProfiles', 'patientProfiles.userId', 'contentProgress.userId')
-    .selectAll('contentProgress')
-    .where('contentId', 'in', contentIds)
-    .execute();
-
-/** A map from each patient who has opened the item, or one of its lessons, to their progress. */
-async function progressByPatient(db, { id, kind, length }) {
-  if (kind !== 'course') {
-    const rows = await patientsProgress(db, [id]);
-    return new Map(rows.map((row) => [row.userId, presentProgress(row, length)]));
-  }
+async function lessonIdsOf(db, { id, kind }) {
+  if (kind !== 'course') return [];
   const lessons = await onlyPublic(db.selectFrom('contentLessons'))
     .innerJoin('content', 'content.id', 'lessonId')
     .select('lessonId')
     .where('courseId', '=', id)
     .execute();
-  const rows = await patientsProgress(db, [id, ...lessons.map((row) => row.lessonId)]);
-  const marks = new Map(rows.map((row) => [row.userId + row.contentId, row]));
-  const progressOf = (userId) => ({
-    ...marks.get(userId + id),
-    ...courseProgress(lessons.map(({ lessonId }) => marks.get(userId + lessonId) ?? {})),
-  });
-  const userIds = [...new Set(rows.map((row) => row.userId))];
-  return new Map(userIds.map((userId) => [userId, progressOf(userId)]));
+  return lessons.map(({ lessonId }) => lessonId);
 }
 
-function countStates(progressList) {
-  const counts = Object.fromEntries(Object.keys(LEARNER_STATES).map((state) => [state, 0]));
-  for (const progress of progressList) counts[learnerState(progress)] += 1;
-  return counts;
+/** A map from each of these patients who has opened the item, or a lesson, to their progress. */
+async function progressOf(db, userIds, { id, kind, length, lessonIds }) {
+  if (userIds.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('contentProgress')
+    .selectAll()
+    .where('userId', 'in', userIds)
+    .where('contentId', 'in', [id, ...lessonIds])
+    .execute();
+  if (kind !== 'course') {
+    return new Map(rows.map((row) => [row.userId, presentProgress(row, length)]));
+  }
+  const marks = new Map(rows.map((row) => [row.userId + row.contentId, row]));
+  const inCourse = (userId) => ({
+    ...marks.get(userId + id),
+    ...courseProgress(lessonIds.map((lessonId) => marks.get(userId + lessonId) ?? {})),
+  });
+  const learnerIds = [...new Set(rows.map((row) => row.userId))];
+  return new Map(learnerIds.map((userId) => [userId, inCourse(userId)]));
 }
 
 /** The author's bound patients by name; everyone else only as numbers. */
-export async function listLearners(db, item, pageQuery) {
-  const bound = boundPatients(db, item.authorId);
-  const named = bound
+export async function listLearners(db, head, pageQuery) {
+  const item = { ...head, lessonIds: await lessonIdsOf(db, head) };
+  const named = boundPatients(db, item.authorId)
     .innerJoin('users', 'users.id', 'patientProfiles.userId')
     .leftJoin('contentRecommendations as sent', (join) =>
       join.onRef('sent.userId', '=', 'users.id').on('sent.contentId', '=', item.id),
     )
-    .select(['users.id', 'displayName', 'recommendedAt']);
-  const { items, nextCursor } = await paginate(
-    named,
-    pageQuery,
-    ['displayName', 'users.id'],
-    'asc',
+    .select(['patientProfiles.userId', 'sortName', 'displayName', 'recommendedAt']);
+  const [{ items, nextCursor }, counts] = await Promise.all([
+    paginate(named, pageQuery, ['sortName', 'patientProfiles.userId'], 'asc'),
+    countLearners(db, item),
+  ]);
+  const progress = await progressOf(
+    db,
+    items.map((patient) => patient.userId),
+    item,
   );
-  const boundIds = new Set((await bound.execute()).map((row) => row.patientId));
-  const progress = await progressByPatient(db, item);
-  const otherIds = [...progress.keys()].filter((id) => !boundIds.has(id));
   return {
     items: items.map((patient) => ({
       ...patient,
-      state: learnerState(progress.get(patient.id)),
-      fraction: progress.get(patient.id)?.fraction ?? 0,
+      state: learnerState(progress.get(patient.userId)),
+      fraction: progress.get(patient.userId)?.fraction ?? 0,
     })),
     nextCursor,
-    totals: countStates([...boundIds].map((id) => progress.get(id))),
-    others: countStates(otherIds.map((id) => progress.get(id))),
+    ...counts,
   };
 }
 

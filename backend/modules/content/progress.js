@@ -6,6 +6,10 @@ const CLOCK_ALLOWANCE_MS = 5 * 60_000;
 
 const stateOf = (row) => (row ? { ...row, watched: JSON.parse(row.watched) } : NO_PROGRESS);
 
+/** `isLessonDone` as a condition on `contentProgress as mark`. */
+export const markIsDone = (eb) =>
+  eb('mark.finished', '=', 1).or('mark.understoodAt', 'is not', null);
+
 /** `finished` is stored, so that a doctor adding a paragraph does not undo it. */
 export function presentProgress(row, length) {
   const { position, watched, at } = stateOf(row);
@@ -29,9 +33,10 @@ async function change(trx, userId, contentId, changesFor) {
     .where((eb) => eb.and({ userId, contentId }))
     .executeTakeFirst();
   const changes = { ...changesFor(row), touchedAt: nowIso() };
+  const authorId = trx.selectFrom('content').select('authorId').where('id', '=', contentId);
   return trx
     .insertInto('contentProgress')
-    .values({ userId, contentId, position: 0, finished: 0, watched: '[]', ...changes })
+    .values({ userId, contentId, authorId, position: 0, finished: 0, watched: '[]', ...changes })
     .onConflict((clash) => clash.columns(['userId', 'contentId']).doUpdateSet(changes))
     .returningAll()
     .executeTakeFirst();

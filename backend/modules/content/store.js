@@ -95,7 +95,8 @@ export async function storeItem(trx, item) {
     .values({ id, ...columns })
     .onConflict((clash) => clash.column('id').doUpdateSet(columns))
     .execute();
-  const tags = [...new Set(item.tags)].map((tag) => ({ tag }));
+  const { authorId, publishedAt } = item;
+  const tags = [...new Set(item.tags)].map((tag) => ({ tag, authorId, publishedAt }));
   const lessons = item.lessonIds.map((lessonId, place) => ({ lessonId, place }));
   await replaceRows(trx, 'contentTags', 'contentId', id, tags);
   await replaceRows(trx, 'contentLessons', 'courseId', id, lessons);

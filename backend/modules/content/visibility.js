@@ -5,8 +5,10 @@ export const MEMBERS = ['patient', 'doctor', 'moderator'];
 
 export const isPublic = (row) => row.publishedAt !== null && !row.hidden;
 
-export const onlyPublic = (query) =>
-  query.where('content.publishedAt', 'is not', null).where('content.hidden', '=', 0);
+export const rowIsPublic = (eb) =>
+  eb('content.publishedAt', 'is not', null).and('content.hidden', '=', 0);
+
+export const onlyPublic = (query) => query.where(rowIsPublic);
 
 /** The one rule for an item and for its pictures and video. */
 export function maySee(user, row) {
