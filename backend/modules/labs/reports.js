@@ -18,15 +18,17 @@ export const itemsOfReports = (db, reportIds) =>
     .orderBy('sequence')
     .execute();
 
+export const egfrOf = (creatinine, profile) =>
+  onDialysis(creatinine) ? null : calculateEgfr(creatinine, profile);
+
 export function describeItem(row, profile) {
   const range = typedRange(row, profile.sex);
-  const hasEgfr = row.code === 'creatinine' && !onDialysis(row);
   return {
     ...row,
     critical: row.level === 'critical',
     range,
     place: placeInRange(row, range),
-    egfr: hasEgfr ? calculateEgfr(row, profile) : null,
+    egfr: row.code === 'creatinine' ? egfrOf(row, profile) : null,
   };
 }
 

@@ -6,7 +6,7 @@ import { changeBetween, summariseResults } from '../../../domain/labTrend.js';
 import { thinSeries } from '../../../domain/series.js';
 import { paginate } from '../../database/queries.js';
 import { notFound } from '../../http/errors.js';
-import { describeItem } from './reports.js';
+import { describeItem, egfrOf } from './reports.js';
 
 const MOST_POINTS = 150;
 const EGFR_RANGE = standardRange({ code: 'egfr' });
@@ -62,11 +62,34 @@ function summaryOf(testKey, results) {
   };
 }
 
-function bandOf(testKey, rows, patient) {
+async function bandOf(db, patient, testKey) {
   if (isCalculated(testKey)) return EGFR_RANGE;
-  const lastPrinted = rows.findLast((row) => row.refLow !== null || row.refHigh !== null);
+  const lastPrinted = await rowsOfTest(db, patient, testKey)
+    .where((eb) => eb('refLow', 'is not', null).or('refHigh', 'is not', null))
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
   return standardRange(lastPrinted ?? { code: testKey }, patient.sex);
 }
+
+/** Reads only the columns that a curve needs, since reading the rows is most of its cost. */
+async function plottedRows(db, patient, testKey) {
+  const all = rowsOfTest(db, patient, testKey)
+    .clearSelect()
+    .select(['id', 'date', 'sign', 'standardValue'])
+    .orderBy('sequence');
+  if (!isCalculated(testKey)) return all.select(['value', 'level']).execute();
+  const creatinines = await all.select(['stage', 'dialysisType']).execute();
+  return creatinines.flatMap((row) => {
+    const egfr = egfrOf(row, patient);
+    return egfr ? [{ id: row.id, date: row.date, sign: null, value: egfr.value }] : [];
+  });
+}
+
+const rowsById = async (db, ids) =>
+  ids.length === 0
+    ? []
+    : db.selectFrom('labItems').selectAll().where('id', 'in', ids).orderBy('sequence').execute();
 
 function toPoint({ date, sign, level, standardValue, value: typedValue }) {
   const value = standardValue ?? typedValue;
@@ -81,14 +104,18 @@ function toPoint({ date, sign, level, standardValue, value: typedValue }) {
 }
 
 export async function loadSeries(db, patient, testKey) {
-  const rows = await rowsOfTest(db, patient, testKey).orderBy('sequence').execute();
-  // Placing a result in its range is the costly step, and only the last two need it.
-  const plotted = isCalculated(testKey) ? toResults(testKey, rows, patient) : rows;
-  const lastTwo = plotted.slice(-2);
+  const [plotted, range] = await Promise.all([
+    plottedRows(db, patient, testKey),
+    bandOf(db, patient, testKey),
+  ]);
+  const lastTwo = await rowsById(
+    db,
+    plotted.slice(-2).map(({ id }) => id),
+  );
   const points = plotted.map(toPoint);
   return {
-    ...summaryOf(testKey, isCalculated(testKey) ? lastTwo : toResults(testKey, lastTwo, patient)),
-    range: bandOf(testKey, rows, patient),
+    ...summaryOf(testKey, toResults(testKey, lastTwo, patient)),
+    range,
     count: points.length,
     statistics: summariseResults(points),
     points: thinSeries(points, MOST_POINTS),
@@ -123,13 +150,7 @@ function testsWithLastTwo(db, patient) {
 export async function listTests(db, patient, query) {
   const tests = await paginate(testsWithLastTwo(db, patient), query, ['key'], 'asc');
   const ids = tests.items.flatMap((test) => [test.latestId, test.previousId]).filter(Boolean);
-  if (ids.length === 0) return tests;
-  const rows = await db
-    .selectFrom('labItems')
-    .selectAll()
-    .where('id', 'in', ids)
-    .orderBy('sequence')
-    .execute();
+  const rows = await rowsById(db, ids);
   const items = tests.items.flatMap(({ key }) => {
     const lastTwo = rows.filter((row) => row.testKey === key);
     return (key === 'creatinine' ? [key, CALCULATED_EGFR.code] : [key]).flatMap((testKey) => {
