@@ -7,11 +7,10 @@ import { reading } from './schemas.js';
 const SHOWN = Object.keys(reading.shape);
 
 function readingsOf(db, patientId, type) {
-  const all = db
-    .selectFrom('vitals')
-    .where('patientId', '=', patientId)
-    .where('deletedAt', 'is', null);
-  return type ? all.where('type', '=', type) : all;
+  const all = db.selectFrom('vitals').where('patientId', '=', patientId);
+  if (type) return all.where('type', '=', type).where('deletedAt', 'is', null);
+  // A plain test would tempt PostgreSQL to take the partial index by type, and sort every row.
+  return all.where(sql`coalesce("deletedAt" is null, false)`);
 }
 
 export const listReadings = (db, patientId, query) =>
