@@ -29,8 +29,10 @@ export async function paginate(query, { limit, cursor }, keys, direction = 'desc
     const last = sql`(${sql.join(readCursor(cursor, keys.length))})`;
     ordered = ordered.where(columns, direction === 'desc' ? '<' : '>', last);
   }
+  // PostgreSQL sorts every row if it expects under a page of them, as it does without statistics
+  // or when most people have few. Given a subquery, it plans for a tenth, and follows the index.
   const rows = await ordered
-    .limit(sql.lit(limit + 1))
+    .limit(sql`(select ${sql.lit(limit + 1)})`)
     .execute()
     .catch((error) => {
       // Class 22 is PostgreSQL refusing a value that does not fit the column's type.
@@ -44,15 +46,14 @@ export async function paginate(query, { limit, cursor }, keys, direction = 'desc
 
 export const searchWords = (search) => search.toLowerCase().match(/\S+/g)?.slice(0, 10) ?? [''];
 
-/** A condition: every word of `search` is in one of the columns, in any case or script. */
-export function containsWords(columns, search, { storedInLowerCase } = {}) {
-  const lowered = (name) => (storedInLowerCase ? sql.ref(name) : sql`lower(${sql.ref(name)})`);
+/** A condition: every word of `search` is in the column, which is stored in lower case. */
+export function containsWords(column, search) {
   const tests = searchWords(search).map((word) => {
     const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    const likes = columns.map((name) => sql`${lowered(name)} like ${pattern} escape '!'`);
-    return sql`(${sql.join(likes, sql` or `)})`;
+    return sql`${sql.ref(column)} like ${pattern} escape '!'`;
   });
-  return sql`(${sql.join(tests, sql` and `)})`;
+  // PostgreSQL expects a bare LIKE to match next to nothing, and would read every row to sort.
+  return sql`coalesce(${sql.join(tests, sql` and `)}, false)`;
 }
 
 /** Splits a long list, so that no statement passes an engine's limit on parameters. */

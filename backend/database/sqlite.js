@@ -14,8 +14,6 @@ function connect(file) {
   connection.pragma('secure_delete = ON');
   // Otherwise a savepoint that touches more than 16 pages opens a temporary file.
   connection.pragma('temp_store = MEMORY');
-  // The built-in lower() knows only A to Z.
-  connection.function('lower', { deterministic: true }, (text) => text?.toLowerCase() ?? null);
   return connection;
 }
 

@@ -47,3 +47,28 @@ test('tags and progress from before the upgrade count after it', async (t) => {
   const rest = await patient.must.get(`${path}&cursor=${nextCursor}`);
   assert.deepEqual(rest.items, filled.before.items.slice(1));
 });
+
+test('doctors who joined before the upgrade are found after it', async (t) => {
+  const { people, filled } = await upgradedServer(t, '020-doctor-search', {
+    async fill({ people }) {
+      await people.doctor({ displayName: 'Zoe Ward' });
+      await people.doctor({ displayName: 'ÉMILE Roy', hospital: '协和医院', verified: false });
+      return people.doctor({ displayName: 'de Vries', department: 'Transplant' });
+    },
+    async undo(trx) {
+      const indexes = ['doctorsByName', 'doctorsByState'];
+      await drop(trx, indexes, 'doctorProfiles', ['sortName', 'searchText']);
+      const restore = (name, table, columns) =>
+        trx.schema.createIndex(name).on(table).columns(columns).execute();
+      await restore('doctorsByState', 'doctorProfiles', ['verifyState', 'submittedAt', 'userId']);
+      await restore('usersByName', 'users', ['role', 'displayName', 'id']);
+    },
+  });
+  const names = async (person, path) =>
+    (await person.must.get(encodeURI(path))).items.map(({ displayName }) => displayName);
+  const doctor = await people.signIn(filled.identity);
+  assert.deepEqual(await names(doctor, '/doctors'), ['de Vries', 'Zoe Ward']);
+  assert.deepEqual(await names(doctor, '/doctors?q=VRIES transplant'), ['de Vries']);
+  const queue = await names(await people.moderator(), '/moderation/doctors?q=émile 协和');
+  assert.deepEqual(queue, ['ÉMILE Roy']);
+});

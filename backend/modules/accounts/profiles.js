@@ -3,6 +3,7 @@ import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { assertValid, conflict, forbidden } from '../../http/errors.js';
 import { publish } from '../../services/liveFeed.js';
+import { searchColumnsOf } from '../doctors/queries.js';
 import { attachFiles } from '../files/attachments.js';
 import { notify } from '../notifications/notify.js';
 import { findDoctorProfile, findUser, moderatorIds } from './queries.js';
@@ -66,6 +67,7 @@ export async function saveDoctorProfile(app, trx, user, body) {
     before.hospital === hospital &&
     before.licenseFileKey === licenseFileKey;
   const profile = {
+    ...searchColumnsOf(body),
     hospital,
     department,
     title: body.title ?? '',

@@ -9,7 +9,7 @@ const MOST_CANDIDATES = 200;
 /** A condition on `content`. The index says which texts are worth reading, and the text decides. */
 export async function matchingSearch(db, q, { withDrafts }) {
   const search = searchWords(searchForm(q)).join(' ');
-  const inText = containsWords(['searchText'], search, { storedInLowerCase: true });
+  const inText = containsWords('searchText', search);
   if (withDrafts || search === '') return inText;
 
   const { ids, othersUpTo } = await findCandidates(db, search, MOST_CANDIDATES);

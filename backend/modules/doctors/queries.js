@@ -10,6 +10,12 @@ export const doctorsWithProfiles = (db) =>
     .where('role', '=', 'doctor')
     .where('deletedAt', 'is', null);
 
+/** The columns of `doctorProfiles` by which lists order and find a doctor. */
+export const searchColumnsOf = ({ displayName, hospital, department }) => ({
+  sortName: displayName.toLowerCase(),
+  searchText: [displayName, hospital, department].join('\n').toLowerCase(),
+});
+
 export const verifiedDoctors = (db) =>
   doctorsWithProfiles(db).where('verifyState', '=', 'verified');
 
@@ -28,6 +34,12 @@ export async function adviserOf(db, patientId) {
 export async function followerIds(db, doctorId) {
   const followers = db.selectFrom('follows').select('patientId').where('doctorId', '=', doctorId);
   return (await followers.execute()).map((row) => row.patientId);
+}
+
+/** A list, since with a subquery SQLite would go through every doctor. */
+export async function followedIds(db, patientId) {
+  const followed = db.selectFrom('follows').select('doctorId').where('patientId', '=', patientId);
+  return (await followed.execute()).map((row) => row.doctorId);
 }
 
 export const follow = (trx, patientId, doctorId) =>

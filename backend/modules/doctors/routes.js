@@ -4,7 +4,13 @@ import { notFound } from '../../http/errors.js';
 import { idParams, page } from '../../http/schemas.js';
 import { publish } from '../../services/liveFeed.js';
 import { applicationRoutes } from './applicationRoutes.js';
-import { findVerifiedDoctor, follow, openApplicationsOf, verifiedDoctors } from './queries.js';
+import {
+  findVerifiedDoctor,
+  follow,
+  followedIds,
+  openApplicationsOf,
+  verifiedDoctors,
+} from './queries.js';
 import { doctor, doctorDetail, doctorsQuery } from './schemas.js';
 
 const members = { roles: ['patient', 'doctor', 'moderator'] };
@@ -29,12 +35,13 @@ export default async function doctors(app) {
     '/doctors',
     { config: members, schema: { querystring: doctorsQuery, response: { 200: page(doctor) } } },
     async ({ user, query }) => {
+      const followed = query.following && (await followedIds(app.db, user.id));
+      if (followed?.length === 0) return { items: [], nextCursor: null };
       const matching = seenBy(user)
-        .$if(query.following === true, (all) => all.where('patientId', '=', user.id))
-        .$if(Boolean(query.q), (all) =>
-          all.where(containsWords(['displayName', 'hospital', 'department'], query.q)),
-        );
-      const found = await paginate(matching, query, ['displayName', 'users.id'], 'asc');
+        .select(['sortName', 'userId'])
+        .$if(Boolean(followed), (all) => all.where('userId', 'in', followed))
+        .$if(Boolean(query.q), (all) => all.where(containsWords('searchText', query.q)));
+      const found = await paginate(matching, query, ['sortName', 'userId'], 'asc');
       const items = found.items.map((row) => ({ ...row, isAdviser: row.id === user.adviserId }));
       return { ...found, items };
     },

@@ -8,7 +8,7 @@ import { lock } from '../../database/transaction.js';
 import { assertValid, conflict, invalid, notFound } from '../../http/errors.js';
 import { idParams, page } from '../../http/schemas.js';
 import { publish } from '../../services/liveFeed.js';
-import { followerIds, verifiedDoctors } from '../doctors/queries.js';
+import { followedIds, followerIds, verifiedDoctors } from '../doctors/queries.js';
 import { notify } from '../notifications/notify.js';
 import { newSession, scheduleQuery, session, sessionEdit } from './schemas.js';
 
@@ -75,12 +75,12 @@ export default async function schedule(app) {
       config: { roles: ['patient', 'doctor', 'moderator'] },
       schema: { querystring: scheduleQuery, response: { 200: page(session) } },
     },
-    ({ user, query }) => {
-      const followed = app.db.selectFrom('follows').select('doctorId');
+    async ({ user, query }) => {
       const doctorIds =
         query.doctorId || user.role !== 'patient'
           ? [query.doctorId ?? user.id]
-          : followed.where('patientId', '=', user.id);
+          : await followedIds(app.db, user.id);
+      if (doctorIds.length === 0) return { items: [], nextCursor: null };
       const upcoming = verifiedDoctors(app.db)
         .clearSelect()
         .innerJoin('clinicSessions', 'clinicSessions.doctorId', 'users.id')

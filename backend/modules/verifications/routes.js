@@ -77,9 +77,7 @@ export default async function verifications(app) {
       const queue = candidates(app.db)
         .select('userId')
         .where('verifyState', '=', query.state)
-        .$if(Boolean(query.q), (all) =>
-          all.where(containsWords(['displayName', 'hospital'], query.q)),
-        );
+        .$if(Boolean(query.q), (all) => all.where(containsWords('searchText', query.q)));
       // Whoever has waited longest comes first.
       const direction = query.state === 'pending' ? 'asc' : 'desc';
       const found = await paginate(queue, query, ['submittedAt', 'userId'], direction);

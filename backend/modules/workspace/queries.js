@@ -34,7 +34,7 @@ async function withAlertFlags(db, patients) {
 /** By each patient's most urgent open alert, and then by name. */
 export async function listPatients(db, doctor, query) {
   const matching = patientsOf(db, doctor).$if(Boolean(query.q), (all) =>
-    all.where(containsWords(['sortName'], query.q)),
+    all.where(containsWords('sortName', query.q)),
   );
   const found = await paginate(matching, query, ['alertPlace', 'sortName', 'userId'], 'asc');
   return { ...found, items: await withAlertFlags(db, found.items) };
