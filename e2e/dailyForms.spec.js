@@ -79,7 +79,7 @@ test('a doctor is asked before an order replaces the patient’s own entry', asy
   await expect(row(home, /Tacrolimus 2 mg/)).toBeHidden();
 });
 
-test('a patient adds a history event and deletes it', async ({ open }) => {
+test('a patient adds a history event, edits it and deletes it', async ({ open }) => {
   const patient = await people.patient();
   const stored = async () => (await patient.must.get('/history')).items;
   const page = await open(patient);
@@ -97,6 +97,17 @@ test('a patient adds a history event and deletes it', async ({ open }) => {
 
   await row(page, /Fluid on the lungs/).click();
   await expect(field(page, 'Notes (optional)')).toHaveValue('Four nights on the ward');
+  await choose(page, 'Surgery');
+  await field(page, 'Title').fill('胸腔引流 Chest drain');
+  await field(page, 'Notes (optional)').clear();
+  await button(page, 'Save').click();
+  await expect(row(page, /Chest drain/)).toContainText('9 Mar 2021 · Surgery');
+  await expect(text(page, 'Four nights')).toBeHidden();
+  await expect.poll(stored).toMatchObject([{ kind: 'surgery', notes: null }]);
+
+  // An edit that was begun must not hold up the deletion with a second question.
+  await row(page, /Chest drain/).click();
+  await field(page, 'Title').fill('Never mind');
   await button(page, 'Delete').click();
   await answerDialog(page, 'Delete');
   await expect(text(page, 'Keep your diagnoses')).toBeVisible();

@@ -2,7 +2,7 @@ import { daysFromNow, tacrolimus } from '../../testing/dailyCare.js';
 import { button, expect, field, people, shownNotifications, test, text } from '../support/app.js';
 import { openLive } from '../support/liveFeed.js';
 
-test('Check 6: a doctor’s change reaches the list, the history and the reminders', async ({
+test('Check 6: a doctor’s change reaches Health’s list, the history and the reminders', async ({
   open,
 }) => {
   const [patient, doctor] = [await people.patient(), await people.doctor()];
@@ -15,7 +15,7 @@ test('Check 6: a doctor’s change reaches the list, the history and the reminde
     startDate: day,
   });
   await doctor.must.post('/medications', order);
-  const { page: home } = await openLive(open, patient, '/medications');
+  const { page: home } = await openLive(open, patient, '/health');
 
   const desk = await open(doctor, `/patients/${patient.id}`);
   await text(desk, 'Tacrolimus 2 mg').click();
@@ -24,8 +24,9 @@ test('Check 6: a doctor’s change reaches the list, the history and the reminde
   await field(desk, 'Time').fill('17:50');
   await button(desk, 'Save').click();
 
-  await expect(text(home, 'by doctor')).toBeVisible();
-  await text(home, 'Tacrolimus 1.5 mg').click();
+  const listed = home.getByRole('button', { name: /Tacrolimus 1.5 mg/ });
+  await expect(listed).toContainText(/17:50.*by doctor/);
+  await listed.click();
   await expect(text(home, 'Dose: now 1.5 mg (was 2 mg)')).toBeVisible();
   await expect(text(home, `by ${doctor.displayName}`)).toBeVisible();
 

@@ -42,6 +42,13 @@ export function useSaveForm({ defaultValues, validate = () => ({}), save, onSave
     }
   });
 
+  function reset(...args) {
+    setFailure(null);
+    form.reset(...args);
+    // isDirty lags by a render, and the screen may close before that.
+    savedValues.current = JSON.stringify(form.getValues());
+  }
+
   const hasUnsaved = () => isDirty && savedValues.current !== JSON.stringify(form.getValues());
-  return { ...form, submit, failure, hasUnsaved };
+  return { ...form, submit, reset, failure, hasUnsaved };
 }

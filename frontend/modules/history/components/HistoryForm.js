@@ -32,6 +32,7 @@ export function HistoryForm({ event }) {
 
   async function remove() {
     await deleteHistoryEvent(id);
+    form.reset();
     go.backTo('History');
   }
 

@@ -14,6 +14,7 @@ import { LabelLookUp } from './LabelLookUp';
 
 const UNITS = ['mg', 'micrograms', 'mL', 'units'].map((unit) => ({ value: unit, label: unit }));
 const KEEP = { value: 'keep', label: 'Take this as well' };
+const KEEP_BOTH = { value: 'keep', label: 'Keep both' };
 const REPLACE = { value: 'replace', label: 'Replace the patient’s entry' };
 
 const describe = (medication) =>
@@ -21,7 +22,7 @@ const describe = (medication) =>
 
 function Medicine({ form, labelName }) {
   return (
-    <Card title="Medicine" icon="medication">
+    <Card>
       <TextField form={form} name="name" label="Name" autoCorrect={false} />
       <TextField
         form={form}
@@ -32,7 +33,7 @@ function Medicine({ form, labelName }) {
         autoCorrect={false}
       />
       <LabelLookUp name={labelName} />
-      <Grid>
+      <Grid minWidth={120}>
         <TextField form={form} name="dose" label="Dose" inputMode="decimal" />
         <TextField form={form} name="unit" label="Unit" autoCapitalize="none" autoCorrect={false} />
       </Grid>
@@ -57,6 +58,7 @@ function Timing({ form, frequency, fillTimes, offerReminder }) {
         name="frequency"
         label="How often"
         options={FREQUENCIES}
+        evenFrom={120}
         onChange={fillTimes}
       />
       {Array.from({ length: count }, (_, index) => (
@@ -80,12 +82,31 @@ function Timing({ form, frequency, fillTimes, offerReminder }) {
   );
 }
 
+// Takes the place of Save, which the server would refuse.
+function ChangedMeanwhile({ medication, changes, onRestart }) {
+  if (medication.stoppedAt)
+    return (
+      <Notice
+        tone="advisory"
+        title="This has just been stopped"
+        message="It can no longer be edited."
+      />
+    );
+  return (
+    <Notice tone="advisory" title="This has just been changed" message={changes.join('\n')}>
+      <Button label="Start again from this" onPress={onRestart} />
+    </Notice>
+  );
+}
+
 export function MedicationForm({ existing, replaced, patientId }) {
-  const { overlaps, replaceable, isStale, startFromLatest, ...fields } = useMedicationForm({
-    existing,
-    replaced,
-    patientId,
-  });
+  const { overlaps, replaceable, changesMeanwhile, startFromLatest, ...fields } = useMedicationForm(
+    {
+      existing,
+      replaced,
+      patientId,
+    },
+  );
   const { form } = fields;
   return (
     <>
@@ -101,16 +122,19 @@ export function MedicationForm({ existing, replaced, patientId }) {
             form={form}
             name="overlap"
             label="If both stay, both will be due"
-            options={replaceable.length > 0 ? [REPLACE, KEEP] : [KEEP]}
+            options={[...(replaceable.length > 0 ? [REPLACE] : []), patientId ? KEEP_BOTH : KEEP]}
           />
         </Notice>
       )}
-      {isStale && (
-        <Notice tone="advisory" title="This has just been changed" message={describe(existing)}>
-          <Button variant="outlined" label="Start again from this" onPress={startFromLatest} />
-        </Notice>
+      {changesMeanwhile ? (
+        <ChangedMeanwhile
+          medication={existing}
+          changes={changesMeanwhile}
+          onRestart={startFromLatest}
+        />
+      ) : (
+        <SubmitButton form={form} label="Save" />
       )}
-      <SubmitButton form={form} label="Save" />
     </>
   );
 }

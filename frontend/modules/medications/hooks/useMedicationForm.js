@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { frequencyOf, isSameDrug, validateMedication } from '../../../../domain/medications.js';
+import {
+  describeChange,
+  frequencyOf,
+  isSameDrug,
+  validateMedication,
+} from '../../../../domain/medications.js';
 import { formatNumber, readDecimal } from '../../../../domain/numbers.js';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useSaveForm } from '../../../hooks/useSaveForm';
@@ -10,6 +15,7 @@ import { today } from '../../../services/dates';
 import { newId } from '../../../services/ids';
 import { addMedication, editMedication } from '../../../services/medications';
 import { askNotificationPermission } from '../../../services/notificationPermission';
+import { refresh } from '../../../services/queries';
 import { useCurrentMedications } from './useCurrentMedications';
 
 // Each time is a field of its own, so that a message can stand beside it.
@@ -66,6 +72,16 @@ export function useMedicationForm({ existing, replaced, patientId }) {
   const replaceableOf = (names) =>
     patientId ? overlapsOf(names).filter(({ source }) => source === 'self') : [];
 
+  async function saveEdit(values) {
+    try {
+      return await editMedication(base, toMedication(values));
+    } catch (error) {
+      // The live feed may have missed the change, and without it no retry could succeed.
+      if (error.status === 409) refresh(['medications']);
+      throw error;
+    }
+  }
+
   const form = useSaveForm({
     defaultValues: replaced ? { ...toValues(replaced), overlap: 'replace' } : toValues(existing),
     validate: (values) => ({
@@ -75,7 +91,7 @@ export function useMedicationForm({ existing, replaced, patientId }) {
     }),
     async save(values) {
       requireConnection('Saving a medicine');
-      if (existing) return editMedication(base, toMedication(values));
+      if (existing) return saveEdit(values);
       const replacing = values.overlap === 'replace' ? replaceableOf(values) : [];
       const replacesIds = replacing.map((other) => other.id);
       return addMedication({ ...toMedication(values), id, patientId, replacesIds });
@@ -92,13 +108,15 @@ export function useMedicationForm({ existing, replaced, patientId }) {
     name: ['name', 'genericName', 'frequency'],
   });
 
+  const isStale = existing?.version > base?.version && !form.formState.isSubmitting;
+
   return {
     form,
     frequency,
     labelName: genericName.trim() || name.trim(),
     overlaps: overlapsOf({ name, genericName }),
     replaceable: replaceableOf({ name, genericName }),
-    isStale: existing?.version > base?.version && !form.formState.isSubmitting,
+    changesMeanwhile: isStale ? describeChange({ before: base, after: existing }) : null,
     startFromLatest() {
       setBase(existing);
       form.reset(toValues(existing));
