@@ -17,7 +17,6 @@ export function MeScreen() {
       {user.role === 'doctor' && (
         <Card>
           <ListRow icon="event" title="My clinic schedule" onPress={() => go.to('Schedule')} />
-          <ListRow icon="menu-book" title="Learn" onPress={() => go.to('Learn')} />
         </Card>
       )}
       <AccountActions />
