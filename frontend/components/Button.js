@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { colors, radius, space, TARGET } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,17 +15,20 @@ const VARIANTS = {
 // Paper's button cuts its label to one line, which large text cannot afford.
 export function Button({ label, icon, variant = 'filled', busy, disabled, style, ...props }) {
   const { ink, ...surface } = VARIANTS[variant];
+  const cramped = useIsCramped();
+  // With no outline, the icon is what marks a text button as one.
+  const showsIcon = icon && (!cramped || variant === 'text');
   return (
     <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
       {...props}
-      style={[styles.button, surface, style]}
+      style={[styles.button, cramped && styles.tight, surface, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        icon && <Icon name={icon} color={ink} />
+        showsIcon && <Icon name={icon} color={ink} />
       )}
       <Text variant="strong" color={ink} center>
         {label}
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: 1.5,
   },
+  tight: { paddingHorizontal: space.sm },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: TARGET / 2 },
 });

@@ -6,7 +6,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // A line inside a Card. Children go under the detail; with onPress it is a button with a chevron.
-export function ListRow({ icon, title, detail, trailing, children, ...props }) {
+export function ListRow({
+  icon,
+  title,
+  titleVariant = 'strong',
+  detail,
+  trailing,
+  children,
+  ...props
+}) {
   const Surface = props.onPress ? Touchable : View;
   const roomForIcon = useTextScale() < 1.5;
   return (
@@ -17,7 +25,7 @@ export function ListRow({ icon, title, detail, trailing, children, ...props }) {
         </View>
       )}
       <Stack gap="xs" grow>
-        <Text variant="strong">{title}</Text>
+        <Text variant={titleVariant}>{title}</Text>
         {Boolean(detail) && <Text variant="muted">{detail}</Text>}
         {children}
       </Stack>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { radius, space, tones } from '../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
@@ -9,14 +10,16 @@ export function Notice({ tone = 'info', icon, title, message, children }) {
   const { color, background, icon: toneIcon } = tones[tone];
   const urgent = tone === 'critical' || tone === 'error';
   useAnnouncement(urgent && [title, message].filter(Boolean).join(' '));
+  const cramped = useIsCramped();
+  const Layout = cramped ? Stack : Row;
   return (
     <View
       role={urgent ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: background }]}
     >
-      <Row top>
-        <Icon name={icon ?? toneIcon} color={color} />
-        <Stack gap="xs" grow>
+      <Layout gap="sm" style={!cramped && styles.beside}>
+        <Icon name={icon ?? toneIcon} size={cramped ? 32 : 24} color={color} />
+        <Stack gap="xs" grow={!cramped}>
           {Boolean(title) && (
             <Text variant="strong" color={color}>
               {title}
@@ -24,7 +27,7 @@ export function Notice({ tone = 'info', icon, title, message, children }) {
           )}
           {Boolean(message) && <Text color={color}>{message}</Text>}
         </Stack>
-      </Row>
+      </Layout>
       {children}
     </View>
   );
@@ -32,4 +35,5 @@ export function Notice({ tone = 'info', icon, title, message, children }) {
 
 const styles = StyleSheet.create({
   notice: { gap: space.md, padding: space.md, borderRadius: radius.field },
+  beside: { alignItems: 'flex-start' },
 });

@@ -1,3 +1,4 @@
+import { retryFailedReads } from '../services/queries';
 import { Button } from './Button';
 import { EmptyState, Loading } from './EmptyState';
 import { Notice } from './Notice';
@@ -13,7 +14,7 @@ export function QueryState({ query, children }) {
     label: 'Try again',
     icon: 'refresh',
     busy: query.isFetching,
-    onPress: () => query.refetch(),
+    onPress: retryFailedReads,
   };
 
   if (data !== undefined) {

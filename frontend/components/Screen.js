@@ -1,16 +1,18 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { space, widths } from '../theme';
 
 // The readable column that every scrolling page uses, clear of the notch and the home bar.
 export function useColumnStyle(width = 'column') {
   const { bottom, left, right } = useSafeAreaInsets();
+  const margin = useIsCramped() ? space.sm : space.lg;
   return [
     styles.column,
     {
       maxWidth: widths[width],
       paddingBottom: space.xl + bottom,
-      paddingHorizontal: space.lg + Math.max(left, right),
+      paddingHorizontal: margin + Math.max(left, right),
     },
   ];
 }

@@ -1,7 +1,7 @@
 import { ActionTile } from '../components/ActionTile';
 import { Card } from '../components/Card';
 import { Chips } from '../components/Chips';
-import { Grid } from '../components/Layout';
+import { Grid, Stack } from '../components/Layout';
 import { PagedList } from '../components/PagedList';
 import { SearchBox } from '../components/SearchBox';
 import { Text } from '../components/Text';
@@ -29,9 +29,12 @@ export function DoctorsScreen() {
             <ActionTile icon="chat" label="Consultations" onPress={() => go.to('Consultations')} />
             <ActionTile icon="event" label="Clinic schedule" onPress={() => go.to('Schedule')} />
           </Grid>
-          <Text variant="heading">Find a doctor</Text>
-          <SearchBox label="Name, hospital or department" {...box} />
-          <Chips label="Which doctors" options={FILTERS} {...filter} />
+          <Stack gap="xs">
+            <Text variant="heading">Find a doctor</Text>
+            <Text variant="muted">By name, hospital or department.</Text>
+          </Stack>
+          <SearchBox label="Name, hospital or department" placeholder="Search" {...box} />
+          <Chips label="Which doctors" options={FILTERS} evenFrom={138} {...filter} />
         </>
       }
       renderItem={(doctor) => (

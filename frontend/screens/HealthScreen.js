@@ -10,13 +10,14 @@ import { TodayCard } from '../modules/vitals/components/TodayCard';
 export function HealthScreen() {
   return (
     <Screen>
-      <ReadingNotices />
+      <ReadingNotices explain={['vital', 'lab']} />
       <UnreadableOutboxNotice />
       <TodayCard />
       <QuickAdd />
       <PermissionNotice />
-      <MedicationsCard />
-      <RecordLinks />
+      <MedicationsCard>
+        <RecordLinks />
+      </MedicationsCard>
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function LabReportScreen({
   return (
     // A save starts again from the top, where any warning is.
     <Screen key={saved}>
-      {isOwn && <AlertBanner />}
+      {isOwn && <AlertBanner explain={['lab']} />}
       {Boolean(saved) && <Notice icon="cloud-done" message="Your report is saved." />}
       <QueryState query={query}>
         {(report) => (

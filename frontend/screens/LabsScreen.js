@@ -13,8 +13,8 @@ import { labReportsQuery, labTestsQuery } from '../services/labs';
 import { itemsOf } from '../services/queries';
 
 const VIEWS = [
-  { value: 'reports', label: 'Reports', icon: 'description' },
-  { value: 'tests', label: 'Tests and trends', icon: 'show-chart' },
+  { value: 'reports', label: 'Reports' },
+  { value: 'tests', label: 'Tests and trends' },
 ];
 
 export function LabsScreen({ route: { params: { patientId } = {} } }) {
@@ -47,7 +47,7 @@ export function LabsScreen({ route: { params: { patientId } = {} } }) {
           {!patientId && (
             <Button icon="add" label="Add report" onPress={() => go.to('LabReportForm')} />
           )}
-          <Chips label="Show" options={VIEWS} value={view} onChange={setView} />
+          <Chips label="Show" options={VIEWS} value={view} onChange={setView} evenFrom={138} />
         </>
       }
     />

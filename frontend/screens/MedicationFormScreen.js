@@ -3,6 +3,7 @@ import { Screen } from '../components/Screen';
 import { MedicationForm } from '../modules/medications/components/MedicationForm';
 import { useMedication } from '../modules/medications/hooks/useMedication';
 import { useNameInHeader } from '../navigation/PatientName';
+import { useTitle } from '../navigation/useTitle';
 import { useUser } from '../services/session';
 
 function FilledForm({ id, replacing }) {
@@ -23,6 +24,7 @@ function FilledForm({ id, replacing }) {
 
 export function MedicationFormScreen({ route }) {
   const { id, replacesId, patientId } = route.params ?? {};
+  useTitle(id ? 'Edit medicine' : (patientId || replacesId) && 'New order');
   return (
     <Screen>
       {id || replacesId ? (

@@ -6,13 +6,14 @@ import { Text } from '../components/Text';
 import { RelatedContent } from '../modules/content/components/RelatedContent';
 import { ReadingCard } from '../modules/vitals/components/ReadingCard';
 import { ReadingNotices } from '../modules/vitals/components/ReadingNotices';
+import { SavedNotice } from '../modules/vitals/components/SavedNotice';
 import { TrendCard } from '../modules/vitals/components/TrendCard';
 import { knownType, TypeChips } from '../modules/vitals/components/TypeChips';
 import { isRefused, useReadings } from '../modules/vitals/hooks/useReadings';
 import { useGo } from '../navigation/useGo';
 
 export function TrendsScreen({ navigation, route: { params = {} } }) {
-  const { patientId, saved } = params;
+  const { patientId, saved, savedId } = params;
   const type = knownType(params.type);
   const name = VITALS[type].label.toLowerCase();
   const go = useGo();
@@ -30,6 +31,7 @@ export function TrendsScreen({ navigation, route: { params = {} } }) {
       header={
         <>
           {!patientId && <ReadingNotices />}
+          <SavedNotice reading={readings.find(({ id }) => id === savedId)} />
           <TypeChips value={type} onChange={(next) => navigation.setParams({ type: next })} />
           <TrendCard type={type} days={days} onDays={setDays} patientId={patientId} />
           {!patientId && (

@@ -1,15 +1,14 @@
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { Screen } from '../components/Screen';
 import { ReadingEditor } from '../modules/vitals/components/ReadingEditor';
 import { knownType, TypeChips } from '../modules/vitals/components/TypeChips';
 import { VitalForm } from '../modules/vitals/components/VitalForm';
+import { useTitle } from '../navigation/useTitle';
 
-export function VitalEntryScreen({ navigation, route: { params = {} } }) {
+export function VitalEntryScreen({ route: { params = {} } }) {
   const [chosen, setChosen] = useState();
   const type = knownType(params.type ?? chosen);
-  useLayoutEffect(() => {
-    if (params.id) navigation.setOptions({ title: 'Edit reading' });
-  }, [navigation, params.id]);
+  useTitle(params.id && 'Edit reading');
 
   return (
     <Screen width="form">

@@ -47,3 +47,10 @@ export function forgetPatient(patientId) {
     predicate: ({ queryKey, state }) => JSON.stringify([queryKey, state.data]).includes(patientId),
   });
 }
+
+// Reads on one screen fail together, so one tap retries them all.
+export const retryFailedReads = () =>
+  queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error',
+  });

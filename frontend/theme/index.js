@@ -32,7 +32,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { field: 12, card: 16, sheet: 20, pill: 24 };
 export const shadow = { boxShadow: '0 2px 8px rgba(105, 11, 34, 0.10)' };
 export const TARGET = 48;
-export const widths = { form: 440, column: 720, wide: 1200, desktop: 900 };
+export const widths = { cramped: 240, form: 440, column: 720, wide: 1200, desktop: 900 };
 
 export const textSize = (size, leading = 1.4) => ({
   fontSize: scalable(size),
@@ -43,6 +43,7 @@ export const type = {
   display: { ...textSize(30, 1.2), fontWeight: '700', color: colors.primary },
   title: { ...textSize(24, 1.25), fontWeight: '700', color: colors.primary },
   heading: { ...textSize(19, 1.3), fontWeight: '700', color: colors.primary },
+  figure: { ...textSize(21, 1.3), fontWeight: '700', color: colors.primary },
   strong: { ...textSize(17), fontWeight: '700', color: colors.text },
   body: { ...textSize(17), color: colors.text },
   muted: { ...textSize(16), color: colors.muted },

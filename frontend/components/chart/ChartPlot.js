@@ -70,7 +70,7 @@ export function ChartPlot({ width, points, band, dateOnly, selected, summary, on
             series={points[0].values.map((_, line) => ({
               yKey: String(line),
               color: LINE_COLORS[line],
-              strokeWidth: sparse ? 2.5 : 1.5,
+              strokeWidth: sparse ? 2.5 : 2,
             }))}
             width={width}
             height={HEIGHT}

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { Chips } from '../Chips';
 import { Field } from './Field';
 
-export function ChoiceField({ form, name, label, hint, options, onChange }) {
+export function ChoiceField({ form, name, label, hint, onChange, ...chips }) {
   const { field, fieldState } = useController({ control: form.control, name });
   function choose(value) {
     field.onChange(value);
@@ -10,7 +10,7 @@ export function ChoiceField({ form, name, label, hint, options, onChange }) {
   }
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Chips label={label} options={options} value={field.value} onChange={choose} />
+      <Chips {...chips} label={label} value={field.value} onChange={choose} />
     </Field>
   );
 }

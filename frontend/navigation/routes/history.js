@@ -12,7 +12,7 @@ export const historyRoutes = [
   {
     name: 'HistoryForm',
     path: 'history/edit',
-    title: 'History event',
+    title: 'Add an event',
     component: HistoryFormScreen,
     roles: ['patient'],
   },

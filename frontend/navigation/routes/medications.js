@@ -13,7 +13,7 @@ export const medicationsRoutes = [
   {
     name: 'MedicationForm',
     path: 'medications/edit',
-    title: 'Medicine details',
+    title: 'Add a medicine',
     component: MedicationFormScreen,
     roles: ['patient', 'doctor'],
   },

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { ActionButton } from '../../../components/ActionButton';
 import { Card } from '../../../components/Card';
+import { Ruled } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { useGo } from '../../../navigation/useGo';
 import { signOut } from '../../../services/accounts';
@@ -37,12 +38,14 @@ export function AccountActions() {
   return (
     <>
       <Card>
-        <ListRow icon="policy" title="Disclaimer and privacy" onPress={() => go.to('Terms')} />
-        <ListRow
-          icon="delete-outline"
-          title="Delete my account"
-          onPress={() => go.to('DeleteAccount')}
-        />
+        <Ruled>
+          <ListRow icon="policy" title="Disclaimer and privacy" onPress={() => go.to('Terms')} />
+          <ListRow
+            icon="delete-outline"
+            title="Delete my account"
+            onPress={() => go.to('DeleteAccount')}
+          />
+        </Ruled>
       </Card>
       <ActionButton
         variant="outlined"

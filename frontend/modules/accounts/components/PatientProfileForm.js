@@ -23,10 +23,16 @@ export function PatientProfileForm({ onSaved }) {
           icon="cake"
           inputMode="numeric"
         />
-        <ChoiceField form={form} name="sex" label="Sex" options={SEXES} />
+        <ChoiceField form={form} name="sex" label="Sex" options={SEXES} evenFrom={70} />
       </Card>
       <Card>
-        <ChoiceField form={form} name="stage" label="Stage of kidney disease" options={STAGES} />
+        <ChoiceField
+          form={form}
+          name="stage"
+          label="Stage of kidney disease"
+          options={STAGES}
+          evenFrom={120}
+        />
         {asksDialysisType(stage) && (
           <ChoiceField form={form} name="dialysisType" label="Dialysis" options={DIALYSIS_TYPES} />
         )}

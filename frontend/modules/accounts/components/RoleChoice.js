@@ -23,6 +23,7 @@ export function RoleChoice() {
         label="Who is this account for?"
         hint="This cannot be changed later. Doctors are asked for their licence."
         options={ROLES}
+        evenFrom={200}
       />
       <SubmitButton form={form} label="Continue" quiet />
     </Card>

@@ -7,8 +7,9 @@ import { useBanner } from '../hooks/useBanner';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { SeekCareNotice } from './SeekCareNotice';
 
-// The latest alert that the patient has not acknowledged, sent or not.
-export function AlertBanner() {
+// The latest alert that the patient has not acknowledged, sent or not. An alert whose
+// source is in `explain` has the doctor's lessons on it below.
+export function AlertBanner({ explain = [] }) {
   const { query, banner } = useBanner();
   const go = useGo();
   if (!banner) {
@@ -23,7 +24,7 @@ export function AlertBanner() {
           <Button variant="text" label={otherAlertsText(others)} onPress={() => go.to('Alerts')} />
         )}
       </SeekCareNotice>
-      <RelatedContent tag={alert.tag} />
+      {explain.includes(alert.sourceType) && <RelatedContent tag={alert.tag} />}
     </>
   );
 }

@@ -18,7 +18,7 @@ function ItemRows({ item, onOpenTrend }) {
     <>
       <ListRow title={item.name} onPress={opens(item.testKey)}>
         <Row wrap spread>
-          <Text>{formatLabValue(item)}</Text>
+          <Text variant="figure">{formatLabValue(item)}</Text>
           <StatusBadge result={item} />
         </Row>
         {Boolean(item.note) && <Text>{item.note}</Text>}
@@ -27,7 +27,10 @@ function ItemRows({ item, onOpenTrend }) {
       </ListRow>
       {item.egfr && (
         <ListRow title={CALCULATED_EGFR.name} onPress={opens(CALCULATED_EGFR.code)}>
-          <Text>{`${item.egfr.value} ${CALCULATED_EGFR.unit}, category ${item.egfr.category}`}</Text>
+          <Text variant="muted">
+            <Text variant="figure">{item.egfr.value}</Text>
+            {` ${CALCULATED_EGFR.unit}, category ${item.egfr.category}`}
+          </Text>
         </ListRow>
       )}
     </>

@@ -8,7 +8,7 @@ export function LatestResult({ test: { latest, unit, change, checked } }) {
   return (
     <Stack gap="xs">
       <Row wrap spread>
-        <Text variant="strong">{formatRounded(latest, unit)}</Text>
+        <Text variant="figure">{formatRounded(latest, unit)}</Text>
         <StatusBadge result={latest} />
       </Row>
       {Boolean(latest.category) && <Text>Category {latest.category}</Text>}

@@ -18,6 +18,7 @@ export function ResultCard({ result }) {
             ? formatLabValue({ ...typed, sign })
             : `${value} ${CALCULATED_EGFR.unit} (${category})`
         }
+        titleVariant="figure"
         detail={formatDate(result.date)}
         onPress={() => go.to('LabReport', { id: result.reportId })}
       >

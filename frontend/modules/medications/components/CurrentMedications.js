@@ -1,5 +1,4 @@
-import { Fragment } from 'react';
-import { Divider } from 'react-native-paper';
+import { Ruled } from '../../../components/Layout';
 import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { useGo } from '../../../navigation/useGo';
@@ -8,15 +7,17 @@ import { MedicationSummary } from './MedicationSummary';
 export function MedicationRows({ medications, empty }) {
   const go = useGo();
   if (medications.length === 0) return <Text>{empty}</Text>;
-  return medications.map((medication, index) => (
-    <Fragment key={medication.id}>
-      {index > 0 && <Divider />}
-      <MedicationSummary
-        medication={medication}
-        onPress={() => go.to('Medication', { id: medication.id })}
-      />
-    </Fragment>
-  ));
+  return (
+    <Ruled>
+      {medications.map((medication) => (
+        <MedicationSummary
+          key={medication.id}
+          medication={medication}
+          onPress={() => go.to('Medication', { id: medication.id })}
+        />
+      ))}
+    </Ruled>
+  );
 }
 
 export function CurrentMedications({ query, medications, patientId }) {

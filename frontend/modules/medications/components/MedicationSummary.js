@@ -18,7 +18,11 @@ export function MedicationSummary({ medication, onPress }) {
   const addedBy = useUser().role === 'doctor' ? 'Added by patient' : 'Added by you';
   const dates = datesNote(medication);
   return (
-    <ListRow title={`${name} ${describeAmount(medication)}`} onPress={onPress}>
+    <ListRow
+      title={`${name} ${describeAmount(medication)}`}
+      titleVariant={onPress ? 'strong' : 'figure'}
+      onPress={onPress}
+    >
       <Text>{describeTiming(medication)}</Text>
       <Row wrap gap="xs">
         {source === 'doctor' ? (

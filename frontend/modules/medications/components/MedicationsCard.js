@@ -6,12 +6,14 @@ import { CurrentMedications } from './CurrentMedications';
 import { TodaysDoses } from './TodaysDoses';
 
 // The current list, under the patient's own doses for today. On its own screen it is `main`.
-export function MedicationsCard({ patientId, main }) {
+// Children go between the two, where a long list cannot bury them.
+export function MedicationsCard({ patientId, main, children }) {
   const go = useGo();
   const { query, medications } = useCurrentMedications(patientId);
   return (
     <>
       {!patientId && <TodaysDoses medications={medications} />}
+      {children}
       <Card title="Current medicines" icon="medication">
         <CurrentMedications query={query} medications={medications} patientId={patientId} />
         <Button

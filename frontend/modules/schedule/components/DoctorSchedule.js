@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Ruled } from '../../../components/Layout';
 import { QueryState } from '../../../components/QueryState';
 import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
@@ -20,7 +21,11 @@ export function DoctorSchedule({ doctorId }) {
           shown.length === 0 ? (
             <Text>No clinic sessions are listed yet.</Text>
           ) : (
-            shown.map((session) => <SessionRow key={session.id} session={session} />)
+            <Ruled>
+              {shown.map((session) => (
+                <SessionRow key={session.id} session={session} />
+              ))}
+            </Ruled>
           )
         }
       </QueryState>

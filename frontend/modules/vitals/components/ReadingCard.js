@@ -19,6 +19,7 @@ export function ReadingCard({ reading, readOnly, named }) {
     <Card testID="reading">
       <ListRow
         title={named ? `${VITALS[type].label} ${value}` : value}
+        titleVariant="figure"
         detail={deleted ? `${when}. To be deleted.` : when}
         trailing={
           !readOnly &&

@@ -17,11 +17,11 @@ function LowPressureAdvisory() {
 }
 
 // What the patient must not miss, at the top of Health and Trends.
-export function ReadingNotices() {
+export function ReadingNotices({ explain }) {
   const refused = useChangedReadings().filter(isRefused);
   return (
     <>
-      <AlertBanner />
+      <AlertBanner explain={explain} />
       <LowPressureAdvisory />
       {refused.map((reading) => (
         <ReadingCard key={reading.id} reading={reading} named />

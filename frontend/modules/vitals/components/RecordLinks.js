@@ -1,4 +1,5 @@
 import { Card } from '../../../components/Card';
+import { Ruled } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { useGo } from '../../../navigation/useGo';
 
@@ -25,9 +26,11 @@ export function RecordLinks() {
   const go = useGo();
   return (
     <Card title="Your record">
-      {LINKS.map(({ screen, ...row }) => (
-        <ListRow key={screen} {...row} onPress={() => go.to(screen)} />
-      ))}
+      <Ruled>
+        {LINKS.map(({ screen, ...row }) => (
+          <ListRow key={screen} {...row} onPress={() => go.to(screen)} />
+        ))}
+      </Ruled>
     </Card>
   );
 }

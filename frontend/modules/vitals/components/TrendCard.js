@@ -26,7 +26,7 @@ export function TrendCard({ type, days, onDays, patientId }) {
   const lines = fields.map((field) => field.label);
   return (
     <Card title={`${label} (${unit})`} icon={ICONS[type]}>
-      <Chips label="Period" options={RANGES} value={days} onChange={onDays} />
+      <Chips label="Period" options={RANGES} value={days} onChange={onDays} evenFrom={72} />
       <QueryState query={query}>
         {() => (
           <>

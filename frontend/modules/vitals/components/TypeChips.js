@@ -6,4 +6,6 @@ const OPTIONS = VITAL_TYPES.map((value) => ({ value, label: VITALS[value].label 
 // A link can carry any text as the type.
 export const knownType = (type) => (VITAL_TYPES.includes(type) ? type : 'bp');
 
-export const TypeChips = (props) => <Chips label="Vital sign" options={OPTIONS} {...props} />;
+export const TypeChips = (props) => (
+  <Chips label="Vital sign" options={OPTIONS} evenFrom={132} {...props} />
+);

@@ -40,7 +40,7 @@ export function ValueFields({ form, type, autoFocus }) {
   }
 
   return (
-    <Grid>
+    <Grid minWidth={120}>
       <TextField
         {...shared}
         name={SYSTOLIC.name}

@@ -22,14 +22,14 @@ const ASK_TO_DELETE = {
   danger: true,
 };
 
-function Warning({ assessment }) {
+function Warning({ assessment, unsaved }) {
   if (assessment?.level === 'advisory') return <Notice tone="advisory" message={assessment.note} />;
   if (assessment?.level !== 'critical') return null;
   return (
     <Notice
       tone="critical"
       title={assessment.note}
-      message={`${SEEK_CARE} This reading is not saved yet.`}
+      message={unsaved ? `${SEEK_CARE} This reading is not saved yet.` : SEEK_CARE}
     />
   );
 }
@@ -63,7 +63,10 @@ export function VitalForm({ type, existing }) {
       )}
       <SubmitButton form={form} label="Save reading" icon="check" quiet={!unfolded} />
       {/* Below Save, which must not move under a finger that is on its way. */}
-      <Warning assessment={assessment} />
+      <Warning
+        assessment={assessment}
+        unsaved={!existing || Boolean(refusal) || form.hasUnsaved()}
+      />
       {!unfolded && (
         <Button
           variant="text"

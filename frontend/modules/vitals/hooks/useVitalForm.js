@@ -59,7 +59,7 @@ export function useVitalForm(type, existing) {
     defaultValues: textOf(start),
     validate: (values) => read(values).fields,
     save,
-    onSaved: () => go.backTo('Trends', { type, saved: Date.now() }),
+    onSaved: () => go.backTo('Trends', { type, saved: Date.now(), savedId: start.id }),
   });
   useLeaveGuard(form.hasUnsaved);
 
