@@ -79,6 +79,30 @@ test('A connected adviser who stays silent gets only the reminder, by SMS', asyn
   assert.match(sms.received[0].text, /^Reminder: \D+ https:\/\/clinic.example\/app\/alerts$/);
 });
 
+test('An adviser whose link turns out to be dead is mailed within a minute, once', async (context) => {
+  const { mail, start } = await clinic(context);
+  const server = await start();
+  const feed = await server.doctor.connect();
+  // As a phone that the system has frozen: the socket stays open and answers nothing.
+  feed.socket.pause();
+  context.after(() => feed.socket.terminate());
+  await server.patient.must.post('/vitals', highPressure());
+  await passMinutes(server, 0);
+  assert.equal(mail.received.length, 0);
+
+  const { id } = await server.doctor.must.get('/me');
+  await eventually(async () => {
+    await server.app.live.heartbeat();
+    return !(await server.app.live.isConnected(id));
+  });
+  await passMinutes(server, 1);
+  await passMinutes(server, 14);
+  assert.deepEqual(
+    mail.received.map(({ text }) => /Subject: (.*)/.exec(text)[1]),
+    ['A patient has a critical result'],
+  );
+});
+
 test('Nothing is sent for a past result, once acknowledged, or after the binding ends', async (context) => {
   const { mail, start, binding } = await clinic(context);
   const server = await start();

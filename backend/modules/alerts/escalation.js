@@ -10,12 +10,16 @@ export const ESCALATION_JOB = 'alertMessages';
 const PERIOD_MS = 10_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 const SENT_AT_ONCE = 10;
+// Longer than a link that died without closing, or a crashed server's, still counts as connected.
+const RECHECK_MS = 55_000;
 
+const AWAY = {
+  subject: 'A patient has a critical result',
+  text: 'One of your patients has a critical result. Open the app to see it.',
+};
 const WORDING = {
-  away: {
-    subject: 'A patient has a critical result',
-    text: 'One of your patients has a critical result. Open the app to see it.',
-  },
+  away: AWAY,
+  awayAfterAll: AWAY,
   reminder: {
     subject: 'Reminder: a critical result is waiting',
     text: 'Reminder: a patient has a critical result that you have not acknowledged. Open the app to see it.',
@@ -26,7 +30,9 @@ export async function scheduleMessages(app, trx, { patient, batchId }) {
   const doctorId = patient.adviserDoctorId;
   const shared = { batchId, patientId: patient.id, doctorId, failures: 0 };
   const rows = [{ ...shared, kind: 'reminder', dueAt: nowIso(REMINDER_DELAY_MS) }];
-  if (!(await app.live.isConnected(doctorId, trx))) {
+  if (await app.live.isConnected(doctorId, trx)) {
+    rows.push({ ...shared, kind: 'awayAfterAll', dueAt: nowIso(RECHECK_MS) });
+  } else {
     rows.push({ ...shared, kind: 'away', dueAt: nowIso() });
     afterCommit(trx, () => app.jobs.run(ESCALATION_JOB));
   }
@@ -42,8 +48,9 @@ const isStillWaiting = (db, { patientId, doctorId, batchId }) =>
     .limit(1)
     .executeTakeFirst();
 
-async function sendIfWaiting({ db, messenger, settings, log }, message) {
+async function sendIfWaiting({ db, live, messenger, settings, log }, message) {
   if (!(await isStillWaiting(db, message))) return;
+  if (message.kind === 'awayAfterAll' && (await live.isConnected(message.doctorId))) return;
   const { email, phone } = await findUser(db, message.doctorId);
   if (!messenger.canReach(email ?? phone)) {
     return log.error('An adviser was not sent an alert: no relay is set for their address.');
