@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { TINY_PNG } from '../testing/client.js';
 import { addLabReport, consult, publishItem, say } from '../testing/posts.js';
 import { expectAccessible, expectNothingClipped, squeeze } from './support/access.js';
@@ -129,4 +130,42 @@ test('a question about an article shows the doctor the place, and links to it', 
   await expect(text(inbox, '“Advice number 40.”')).toBeVisible();
   await text(inbox, 'Article, paragraph 40').click();
   await expect(text(inbox, /^Advice number 40\.$/)).toBeInViewport();
+});
+
+test('a PDF is sent in a thread, and its tab opens at the tap, however slow the link', async ({
+  open,
+}) => {
+  const [patient, doctor] = await pair();
+  const path = `/consultations/${(await consult(patient, doctor)).id}`;
+  const pdf = {
+    name: '化验单.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.4\n'),
+  };
+  const [page, inbox] = [await open(patient, path), await open(doctor, path)];
+  await button(page, 'Add a photo or PDF').click();
+  await pickFiles(page, 'PDF', pdf);
+  await expect(button(page, `Remove ${pdf.name}`)).toBeVisible();
+  await button(page, 'Send').click();
+
+  const held = [];
+  await inbox.route('**/ticket', (route) => held.push(route));
+  async function tapPdf() {
+    const opening = inbox.context().waitForEvent('page');
+    await button(inbox, `Open ${pdf.name}`).click();
+    const tab = await opening;
+    await expect.poll(() => held.length).toBe(1);
+    return { tab, ticket: held.pop() };
+  }
+  const failed = await tapPdf();
+  await failed.ticket.abort();
+  await expect(inbox.getByRole('alert')).toBeVisible();
+  await expect.poll(() => failed.tab.isClosed()).toBe(true);
+
+  const { tab, ticket } = await tapPdf();
+  const asked = tab.waitForRequest(/\?ticket=/);
+  await ticket.continue();
+  const reply = await fetch((await asked).url());
+  expect(reply.headers.get('content-type')).toBe(pdf.mimeType);
+  expect(Buffer.from(await reply.arrayBuffer())).toEqual(pdf.buffer);
 });

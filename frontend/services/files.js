@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { api, authHeaders } from './api';
 import { requireConnection } from './connection';
 import { formWithFile } from './formWithFile';
@@ -16,8 +15,6 @@ export async function ticketUrl(key) {
   const { ticket } = await api.post(`/files/${key}/ticket`);
   return `${fileUrl(key)}?ticket=${encodeURIComponent(ticket)}`;
 }
-
-export const openFile = async (key) => Linking.openURL(await ticketUrl(key));
 
 // Sends a picked { uri, name, mimeType } as the multipart field "file".
 export async function sendFile(file, { method = 'post', url = '/files' } = {}) {

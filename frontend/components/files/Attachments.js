@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { isImage } from '../../services/filePicking';
-import { openFile } from '../../services/files';
+import { openFile } from '../../services/openFile';
 import { colors, radius, space } from '../../theme';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
