@@ -58,3 +58,27 @@ test('a failed page says so at the end of the list, and a failed refresh at its 
   await expect(warning).toBeInViewport();
   await expect(rows(page)).toHaveCount(COUNT);
 });
+
+test('on a small phone, a search shows its results at once, and Send needs no scrolling', async ({
+  open,
+}) => {
+  const { doctor, patients } = await doctorWithPatients();
+  for (const patient of patients.slice(0, 3)) await patient.must.post('/vitals', highPressure());
+  const page = await open(doctor, '/patients', { viewport: { width: 320, height: 640 } });
+  await expect(button(page, 'Acknowledge')).toHaveCount(3);
+  await expect(field(page, 'Search patients')).toBeInViewport();
+  await field(page, 'Search patients').fill('63');
+  await expect(rows(page)).toHaveText(['Patient 63']);
+  await expect(rows(page)).toBeInViewport();
+  await expect(text(page, 'Open alerts (3)')).toBeInViewport();
+
+  await page.context().setOffline(true);
+  await field(page, 'Search patients').fill('64');
+  await expect(text(page, 'This will load when you are back online')).toBeVisible();
+  await expect(rows(page)).toHaveCount(0);
+  await page.context().setOffline(false);
+
+  await page.goto('/app/recommend');
+  await expect(button(page, 'Choose these 50')).toBeVisible();
+  await expect(button(page, 'Send recommendation')).toBeInViewport();
+});

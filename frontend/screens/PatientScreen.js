@@ -18,9 +18,9 @@ export function PatientScreen({ route }) {
             <Stack>
               <PatientProfile patient={patient} />
               <OpenAlerts limit={3} patientId={patient.id} />
+              <LatestVitals patientId={patient.id} />
             </Stack>
             <Stack>
-              <LatestVitals patientId={patient.id} />
               <PatientRecord patient={patient} />
             </Stack>
           </Grid>

@@ -1,8 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { TextField } from '../components/form/TextField';
-import { Screen } from '../components/Screen';
+import { Screen, useColumnStyle } from '../components/Screen';
 import { ContentChoice } from '../modules/authoring/components/ContentChoice';
 import { PatientsField } from '../modules/authoring/components/PatientsField';
 import { useRecommendForm } from '../modules/authoring/hooks/useRecommendForm';
@@ -11,6 +12,7 @@ import { useGo } from '../navigation/useGo';
 export function RecommendScreen({ route }) {
   const go = useGo();
   const { form, sentTo } = useRecommendForm(route.params);
+  const column = useColumnStyle();
   if (sentTo > 0) {
     const message = `Recommended to ${sentTo === 1 ? '1 patient' : `${sentTo} patients`}.`;
     return (
@@ -24,23 +26,30 @@ export function RecommendScreen({ route }) {
     );
   }
   return (
-    <Screen>
-      <Card>
-        <ContentChoice form={form} />
-        <TextField
-          form={form}
-          name="note"
-          label="Note (optional)"
-          hint="Why it matters for them."
-          multiline
-        />
-      </Card>
-      {!route.params?.patientId && (
+    <>
+      <Screen>
         <Card>
-          <PatientsField form={form} />
+          <ContentChoice form={form} />
+          <TextField
+            form={form}
+            name="note"
+            label="Note (optional)"
+            hint="Why it matters for them."
+            multiline
+          />
         </Card>
-      )}
-      <SubmitButton form={form} icon="recommend" label="Send recommendation" />
-    </Screen>
+        {!route.params?.patientId && (
+          <Card>
+            <PatientsField form={form} />
+          </Card>
+        )}
+      </Screen>
+      {/* Outside the page, which may be hundreds of names long. */}
+      <View style={[column, styles.bar]}>
+        <SubmitButton form={form} icon="recommend" label="Send recommendation" />
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ bar: { flexGrow: 0 } });

@@ -18,9 +18,14 @@ function ApplicationCard({ application: { id, patientName, message, createdAt } 
       <ListRow icon="person-add" title={patientName} detail={formatMoment(createdAt)} />
       {Boolean(message) && <Text>{message}</Text>}
       <Row wrap top>
-        <ActionButton icon="check" label="Accept" action={() => actOnApplication(id, 'accept')} />
         <ActionButton
           variant="outlined"
+          icon="check"
+          label="Accept"
+          action={() => actOnApplication(id, 'accept')}
+        />
+        <ActionButton
+          variant="text"
           label="Decline"
           ask={{ title: `Decline ${patientName}?`, message: 'They can then ask another doctor.' }}
           action={() => actOnApplication(id, 'decline')}

@@ -8,8 +8,8 @@ import { useGo } from '../../../navigation/useGo';
 import { openAlertsQuery } from '../../../services/alerts';
 import { AlertCard } from '../../alerts/components/AlertCard';
 
-// The most urgent few, of one patient or of all.
-export function OpenAlerts({ limit, patientId }) {
+// The most urgent few, of one patient or of all. `folded` leaves only their count.
+export function OpenAlerts({ limit, patientId, folded }) {
   const query = useQuery(openAlertsQuery(limit, patientId));
   const go = useGo();
   const openAll = () => go.to('Alerts', { patientId });
@@ -21,21 +21,23 @@ export function OpenAlerts({ limit, patientId }) {
         <Button variant="text" label="All alerts" onPress={openAll} />
       </Row>
       <QueryState query={query}>
-        {({ items }) => (
-          <>
-            {items.map((alert) => (
-              <AlertCard key={alert.id} alert={alert} named={!patientId} />
-            ))}
-            {total === 0 && <Notice icon="done-all" message="No open alerts." />}
-            {total > items.length && (
-              <Button
-                variant="outlined"
-                label={`See ${total - items.length} more`}
-                onPress={openAll}
-              />
-            )}
-          </>
-        )}
+        {({ items }) =>
+          !folded && (
+            <>
+              {items.map((alert) => (
+                <AlertCard key={alert.id} alert={alert} named={!patientId} />
+              ))}
+              {total === 0 && <Notice icon="done-all" message="No open alerts." />}
+              {total > items.length && (
+                <Button
+                  variant="outlined"
+                  label={`See ${total - items.length} more`}
+                  onPress={openAll}
+                />
+              )}
+            </>
+          )
+        }
       </QueryState>
     </>
   );

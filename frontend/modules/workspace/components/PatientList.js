@@ -1,14 +1,14 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
-import { SearchBox } from '../../../components/SearchBox';
 import { Text } from '../../../components/Text';
-import { useSearch } from '../../../hooks/useSearch';
 import { useGo } from '../../../navigation/useGo';
 import { patientsQuery } from '../../../services/patients';
+import { colors } from '../../../theme';
 import { URGENCY_BADGES } from '../../alerts/wording';
 import { describePatient } from '../describePatient';
 
@@ -19,7 +19,11 @@ function PatientCard({ patient }) {
   const { id, displayName, urgency, openAlerts } = patient;
   return (
     <Card onPress={() => go.to('Patient', { patientId: id })}>
-      <ListRow title={displayName} detail={describePatient(patient)}>
+      <ListRow
+        title={displayName}
+        detail={describePatient(patient)}
+        trailing={<Icon name="chevron-right" color={colors.muted} />}
+      >
         {urgency && (
           <Row wrap>
             <Badge {...URGENCY_BADGES[urgency]} />
@@ -31,18 +35,16 @@ function PatientCard({ patient }) {
   );
 }
 
-// Children scroll with the list, above it.
-export function PatientList({ children }) {
-  const { q, box } = useSearch();
-  const query = useInfiniteQuery({ ...patientsQuery(q), placeholderData: keepPreviousData });
+// The patients whose name has `q`, or all. Children scroll with the list, above it.
+export function PatientList({ q, children }) {
+  const query = useInfiniteQuery(patientsQuery(q));
   return (
     <PagedList
       query={query}
       header={
         <>
           {children}
-          <Text variant="heading">My patients</Text>
-          <SearchBox label="Search patients" {...box} />
+          <Text variant="heading">{q ? 'Patients found' : 'My patients'}</Text>
         </>
       }
       empty={{ icon: 'groups', message: q ? 'No patient has that name.' : NO_PATIENTS }}

@@ -8,13 +8,13 @@ import { describePatient } from '../describePatient';
 
 export function PatientProfile({ patient }) {
   const { displayName, transplantDate, boundAt } = patient;
-  const roomForAvatar = useTextScale() < 1.5;
+  const largeText = useTextScale() >= 1.5;
   return (
     <Card>
       <Row gap="md">
-        {roomForAvatar && <Avatar name={displayName} size={56} />}
+        {!largeText && <Avatar name={displayName} size={56} />}
         <Stack gap="xs" grow>
-          <Text variant="title">{displayName}</Text>
+          <Text variant={largeText ? 'heading' : 'title'}>{displayName}</Text>
           <Text>{describePatient(patient)}</Text>
           {transplantDate && <Text>{`Transplant on ${formatDate(transplantDate)}`}</Text>}
           {boundAt && <Text variant="muted">{`Your patient since ${formatDate(boundAt)}`}</Text>}
