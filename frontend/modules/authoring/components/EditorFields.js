@@ -1,6 +1,7 @@
 import { Card } from '../../../components/Card';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
+import { useTextScale } from '../../../theme';
 import { TOPIC_OPTIONS } from '../topics';
 import { FormattedField } from './FormattedField';
 import { LessonsField } from './LessonsField';
@@ -11,6 +12,7 @@ import { VideoFields } from './VideoFields';
 export function EditorFields({ editor }) {
   const { form, kind } = editor;
   const isArticle = kind === 'article';
+  const scale = useTextScale();
   return (
     <>
       <Card>
@@ -25,6 +27,7 @@ export function EditorFields({ editor }) {
           label="Key points"
           hint="One to a line. Patients see these first."
           multiline
+          style={{ minHeight: 170 * scale }}
         />
         <FormattedField
           form={form}

@@ -94,6 +94,6 @@ export function FormattedField({ form, name, label, hint, basic }) {
 }
 
 const styles = StyleSheet.create({
-  tool: { alignItems: 'center', justifyContent: 'center', minWidth: 60, paddingVertical: space.xs },
+  tool: { alignItems: 'center', justifyContent: 'center', minWidth: 56, padding: space.xs },
   tall: { height: 340 },
 });

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { publishItem } from '../../testing/content.js';
+import { openAppAs, people, tap, type } from '../testing/app';
+
+test('a doctor formats, previews and publishes an article', async () => {
+  const doctor = await people.doctor();
+  await openAppAs(doctor, '/publish');
+  await tap('New article');
+  await type('Title', 'Less salt');
+  await type('Article', 'Cook with herbs.');
+  const selection = { start: 10, end: 15 };
+  fireEvent(screen.getByLabelText('Article'), 'selectionChange', { nativeEvent: { selection } });
+  fireEvent.press(screen.getAllByRole('button', { name: 'Bold' })[0]);
+  await screen.findByText('Draft saved');
+
+  await tap('Preview');
+  expect(await screen.findByText('herbs')).toHaveStyle({ fontWeight: '700' });
+  await tap('Edit');
+  await tap('Publish');
+  await screen.findByText('Who has learned it');
+  const [{ id }] = (await doctor.must.get('/content?mine=true')).items;
+  const seen = await (await people.patient()).must.get(`/content/${id}`);
+  expect(seen).toMatchObject({ title: 'Less salt', body: 'Cook with **herbs**.' });
+});
+
+test('Share hands the title and the link to the phone’s share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const doctor = await people.doctor();
+  const { id } = await publishItem(doctor);
+  await openAppAs(doctor, `/learn/${id}`);
+  await tap('Share');
+  await tap('Send the link');
+  await screen.findByRole('button', { name: 'Send the link', busy: false });
+  const message = `Less salt\n${process.env.TEST_SERVER_URL}/app/learn/${id}`;
+  expect(share).toHaveBeenCalledWith({ message });
+});
