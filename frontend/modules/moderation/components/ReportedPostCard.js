@@ -4,7 +4,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Attachments } from '../../../components/files/Attachments';
-import { Row, Stack } from '../../../components/Layout';
+import { Grid, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { openLink } from '../../../navigation/links';
 import { formatMoment } from '../../../services/dates';
@@ -14,16 +14,21 @@ import { HideButton } from './HideButton';
 function Decisions({ report }) {
   const { post, state } = report;
   const show = (label) => (
-    <ActionButton icon="check" label={label} action={() => decideOnPost(report, false)} />
+    <ActionButton
+      variant="outlined"
+      icon="check"
+      label={label}
+      action={() => decideOnPost(report, false)}
+    />
   );
   if (!post) return state === 'open' && show('Close the reports');
   return (
-    <>
+    <Grid maxColumns={state === 'open' ? 2 : 1} minWidth={140}>
       {(state === 'open' || post.hidden) && show(post.hidden ? 'Restore' : 'Keep shown')}
       {(state === 'open' || !post.hidden) && (
         <HideButton target={report} label={post.hidden ? 'Keep hidden' : 'Hide now'} />
       )}
-    </>
+    </Grid>
   );
 }
 

@@ -7,6 +7,13 @@ import { Text } from '../../../components/Text';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { decideVerification } from '../../../services/verifications';
 
+const CONSEQUENCES = {
+  pending:
+    'They can correct their details and ask again. If they already supervise patients, that ends and the patients are told.',
+  verified:
+    'This doctor will lose any patients they supervise, and stop getting their alerts. The patients will be told.',
+};
+
 export function RejectionDialog({ doctor, label, onClose }) {
   const form = useSaveForm({
     defaultValues: { reason: '' },
@@ -16,10 +23,7 @@ export function RejectionDialog({ doctor, label, onClose }) {
   });
   return (
     <Dialog title={doctor.displayName} onClose={onClose}>
-      <Text>
-        This doctor will lose any patients they supervise, and stop getting their alerts. The
-        patients will be told.
-      </Text>
+      <Text>{CONSEQUENCES[doctor.verifyState]}</Text>
       <TextField
         form={form}
         name="reason"
