@@ -57,7 +57,9 @@ export function ItemEnding({ item, courseId, ...props }) {
     <>
       {!isStory && user.role === 'patient' && <Understanding item={item} {...props} />}
       {courseId && <NextLesson item={item} courseId={courseId} />}
-      {isStory && !isOwn && <ReportButton targetType="content" targetId={item.id} />}
+      {isStory && !isOwn && !item.hidden && (
+        <ReportButton targetType="content" targetId={item.id} />
+      )}
       {isStory && isOwn && (
         <Button
           variant="outlined"

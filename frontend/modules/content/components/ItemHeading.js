@@ -66,7 +66,7 @@ export function InformationNotice() {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', aspectRatio: 16 / 9, borderRadius: radius.card },
+  picture: { width: '100%', aspectRatio: 16 / 9, maxHeight: 280, borderRadius: radius.card },
   drawing: { height: 120, borderRadius: radius.card },
   byline: { gap: 0 },
 });

@@ -22,6 +22,9 @@ export function LearnHeader(learn) {
   const online = useOnline();
   const progressOf = useProgressOf();
   const notDone = (item) => !isLessonDone(progressOf(item));
+  // What was only opened is not begun, and what is recommended is on the shelf above.
+  const begun = (item) =>
+    notDone(item) && progressOf(item).fraction > 0 && !(adviser && item.recommendation);
   return (
     <>
       {adviser ? <AdviserWelcome adviser={adviser} /> : <NoAdviser />}
@@ -45,7 +48,7 @@ export function LearnHeader(learn) {
           title="Continue"
           icon="history"
           filters={{ inProgress: true }}
-          only={notDone}
+          only={begun}
           first={2}
         />
       )}

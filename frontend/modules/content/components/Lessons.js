@@ -18,6 +18,10 @@ export function Lessons({ course }) {
   const { fraction, finished, position } = progressOf(course);
   const openLesson = ({ id }) => open(id, { courseId: course.id });
   const done = lessons.map((lesson) => isLessonDone(progressOf(lesson)));
+  function standingOf(at) {
+    if (done[at]) return ' · Done';
+    return at === position && fraction > 0 ? ' · Next' : '';
+  }
   if (lessons.length === 0) return <Text>This course has no lessons at the moment.</Text>;
   return (
     <Stack>
@@ -35,7 +39,7 @@ export function Lessons({ course }) {
           <ListRow
             icon={KIND_ICONS[lesson.kind]}
             title={`${at + 1}. ${lesson.title}`}
-            detail={`${kindAndLength(lesson)}${done[at] ? ' · Done' : ''}`}
+            detail={`${kindAndLength(lesson)}${standingOf(at)}`}
             trailing={done[at] ? <Icon name="check-circle" color={tones.good.color} /> : undefined}
             onPress={() => openLesson(lesson)}
           />

@@ -8,6 +8,7 @@ import { progressWords } from '../labels';
 export function ProgressLine({ kind, progress: { opened, fraction, finished, understoodAt } }) {
   if (understoodAt) return <Badge tone="good" label="Understood" />;
   if (finished) return <Badge tone="good" label="Finished" />;
+  if (fraction === 0 && kind !== 'course') return opened && <Text variant="muted">Opened</Text>;
   if (!opened && fraction === 0) return null;
   return (
     <Stack gap="xs">

@@ -65,6 +65,7 @@ export function ReaderBar({ voice, onListen, onTextSize, onContents, onAsk }) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.page },
   tools: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: widths.column },
-  tool: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: space.sm },
+  // Each takes the width of its word, so that four fit on one line at 320 px.
+  tool: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingVertical: space.sm },
   word: { fontWeight: '600' },
 });
