@@ -164,6 +164,9 @@ test('lessons are arranged into a course', async ({ open }) => {
     await page.getByRole('dialog').getByRole('button', { name }).click();
   }
   await button(page, 'Move Fluid up').click();
+  await button(page, 'Preview').click();
+  await expect(page.getByTestId('reader')).toContainText(/1\. Fluid.*2\. Salt/);
+  await button(page, 'Edit').click();
   await button(page, 'Publish').click();
   await button(page, 'New course').waitFor();
 
@@ -179,7 +182,7 @@ test('a doctor recommends an item with a note and sees who has learned it', asyn
   await button(page, 'Recommend').click();
   await field(page, 'Note (optional)').fill('Before Friday, please.');
   await page.getByRole('checkbox', { name: patient.displayName }).click();
-  await button(page, 'Send recommendation').click();
+  await button(page, 'Send').click();
   await button(page, 'Done').click();
   expect((await patient.must.get(`/content/${id}`)).recommendation.note).toBe(
     'Before Friday, please.',
@@ -204,7 +207,7 @@ test('a doctor recommends from the patient’s page', async ({ open }) => {
     .getByRole('dialog')
     .getByRole('button', { name: /^Less salt/ })
     .click();
-  await button(page, 'Send recommendation').click();
+  await button(page, 'Send').click();
   await expect(text(page, 'Recommended to 1 patient.')).toBeVisible();
   expect((await patient.must.get('/content?recommended=true')).items).toHaveLength(1);
 });

@@ -80,5 +80,7 @@ test('on a small phone, a search shows its results at once, and Send needs no sc
 
   await page.goto('/app/recommend');
   await expect(button(page, 'Choose these 50')).toBeVisible();
-  await expect(button(page, 'Send recommendation')).toBeInViewport();
+  await expect(button(page, 'Send')).toBeInViewport();
+  await button(page, 'Send').click();
+  await expect(page.getByText(/^Choose (at least|what to)/).last()).toBeInViewport();
 });

@@ -3,6 +3,7 @@ import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { TextField } from '../components/form/TextField';
+import { Notice } from '../components/Notice';
 import { Screen, useColumnStyle } from '../components/Screen';
 import { ContentChoice } from '../modules/authoring/components/ContentChoice';
 import { PatientsField } from '../modules/authoring/components/PatientsField';
@@ -12,6 +13,7 @@ import { useGo } from '../navigation/useGo';
 export function RecommendScreen({ route }) {
   const go = useGo();
   const { form, sentTo } = useRecommendForm(route.params);
+  const [problem] = Object.values(form.formState.errors);
   const column = useColumnStyle();
   if (sentTo > 0) {
     const message = `Recommended to ${sentTo === 1 ? '1 patient' : `${sentTo} patients`}.`;
@@ -46,7 +48,8 @@ export function RecommendScreen({ route }) {
       </Screen>
       {/* Outside the page, which may be hundreds of names long. */}
       <View style={[column, styles.bar]}>
-        <SubmitButton form={form} icon="recommend" label="Send recommendation" />
+        {problem && <Notice tone="advisory" message={problem.message} />}
+        <SubmitButton form={form} icon="send" label="Send" quiet />
       </View>
     </>
   );

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { space } from '../../../theme';
+import { space, useTextScale } from '../../../theme';
 import { markLines, wrapWith } from '../formatting';
 import { LinkDialog, PictureDialog, TableDialog } from './InsertDialogs';
 
@@ -41,6 +41,8 @@ export function FormattedField({ form, name, label, hint, basic }) {
   // Set only after a button: a selection that is always controlled makes Android's cursor jump.
   const [placed, setPlaced] = useState();
   const [asking, setAsking] = useState(null);
+  // With large text, the words would push the box off a small screen.
+  const withWords = useTextScale() < 1.5;
 
   function apply(change) {
     const { text, start, end } = change({ text: field.value, ...selection.current });
@@ -57,11 +59,12 @@ export function FormattedField({ form, name, label, hint, basic }) {
         {TOOLS.filter((tool) => tool.basic || !basic).map((tool) => (
           <Touchable
             key={tool.label}
+            aria-label={tool.label}
             style={styles.tool}
             onPress={() => (tool.change ? apply(tool.change) : setAsking(tool))}
           >
-            <Icon name={tool.icon} />
-            <Text variant="muted">{tool.label}</Text>
+            <Icon name={tool.icon} size={withWords ? 24 : 40} />
+            {withWords && <Text variant="muted">{tool.label}</Text>}
           </Touchable>
         ))}
       </Row>
