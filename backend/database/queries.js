@@ -49,8 +49,10 @@ export const searchWords = (search) => search.toLowerCase().match(/\S+/g)?.slice
 /** A condition: every word of `search` is in the column, which is stored in lower case. */
 export function containsWords(column, search) {
   const tests = searchWords(search).map((word) => {
-    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    return sql`${sql.ref(column)} like ${pattern} escape '!'`;
+    const escaped = word.replace(/[!%_\\]/g, '!$&');
+    const test = sql`${sql.ref(column)} like ${`%${escaped}%`}`;
+    // PostgreSQL works an ESCAPE clause out anew for every row.
+    return escaped === word ? test : sql`${test} escape '!'`;
   });
   // PostgreSQL expects a bare LIKE to match next to nothing, and would read every row to sort.
   return sql`coalesce(${sql.join(tests, sql` and `)}, false)`;

@@ -40,13 +40,25 @@ test('every part of a text has only grams that the text has', () => {
 test('search finds parts of words, and follows an item until it is deleted', async (t) => {
   const { people, db } = await testServer({}, t);
   const doctor = await people.doctor();
-  const body = 'HAEMODIALYSIS 5.5 高血钾 Почки 𠮷 salt-free';
+  const body = 'HAEMODIALYSIS 5.5 高血钾 Почки 𠮷 salt-free `a\\b!`';
   const { id, version } = await publishItem(doctor, { title: 'First', body });
   const other = await publishItem(doctor, { title: 'Second', body: 'Salt, 血压 and 高血脂' });
-  for (const q of ['dialysis', 'Y', 'lysi', '5.5', '钾', '血钾', 'почк', '𠮷', 't-f', 'salt fir']) {
+  for (const q of [
+    'dialysis',
+    'Y',
+    'lysi',
+    '5.5',
+    '钾',
+    '血钾',
+    'почк',
+    '𠮷',
+    't-f',
+    'a\\b!',
+    'salt fir',
+  ]) {
     assert.deepEqual(await found(doctor, q), ['First'], q);
   }
-  for (const q of ['zebra', '高血压', 'first second', '_']) {
+  for (const q of ['zebra', '高血压', 'first second', '_', '\\'.repeat(2)]) {
     assert.deepEqual(await found(doctor, q), [], q);
   }
 
