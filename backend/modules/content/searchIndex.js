@@ -9,7 +9,7 @@ import { gramsOfSearch, gramsOfText } from './grams.js';
 const BLOCK_SIZE = 1024;
 const FIRST_MARK = 0x100;
 // A text with more would hold up other writes. It gets one gram that every search accepts.
-const MOST_GRAMS = 12_000;
+const MOST_GRAMS = 8000;
 const ANY = '';
 
 const blockOf = (number) => Math.floor(number / BLOCK_SIZE);
