@@ -117,6 +117,38 @@ test('an order that starts later ends the replaced item on the day before', asyn
   assert.deepEqual([active, endDate], [true, daysFromNow(4)]);
 });
 
+test('starting an order sooner ends the item that it replaces sooner', async () => {
+  const { patient, doctor, prescribe } = await underCare();
+  const own = await patient.must.post('/medications', tacrolimus());
+  const order = await prescribe({ replacesIds: [own.id], startDate: daysFromNow(5) });
+  await doctor.must.patch(pathOf(order), { version: 1, startDate: daysFromNow(3) });
+  assert.equal((await patient.must.get(pathOf(own))).endDate, daysFromNow(2));
+  await doctor.must.patch(pathOf(order), { version: 2, startDate: daysFromNow(-1) });
+  assert.equal((await patient.must.get(pathOf(own))).active, false);
+});
+
+test('putting an order off, or stopping it before it starts, leaves no gap in the old item', async () => {
+  const { patient, doctor, prescribe } = await underCare();
+  const own = await patient.must.post('/medications', tacrolimus({ endDate: daysFromNow(20) }));
+  const order = await prescribe({ replacesIds: [own.id], startDate: daysFromNow(5) });
+  const lastDay = async () => (await patient.must.get(pathOf(own))).endDate;
+  await doctor.must.patch(pathOf(order), { version: 1, startDate: daysFromNow(30) });
+  assert.equal(await lastDay(), daysFromNow(20));
+  await doctor.must.patch(pathOf(order), { version: 2, startDate: daysFromNow(9) });
+  assert.equal(await lastDay(), daysFromNow(8));
+  await doctor.must.post(`${pathOf(order)}/stop`, { version: 3 });
+  assert.equal(await lastDay(), daysFromNow(20));
+});
+
+test('a last day that the patient chose is not moved when the order is put off', async () => {
+  const { patient, doctor, prescribe } = await underCare();
+  const own = await patient.must.post('/medications', tacrolimus());
+  const order = await prescribe({ replacesIds: [own.id], startDate: daysFromNow(5) });
+  await patient.must.patch(pathOf(own), { version: 2, endDate: daysFromNow(2) });
+  await doctor.must.patch(pathOf(order), { version: 1, startDate: daysFromNow(9) });
+  assert.equal((await patient.must.get(pathOf(own))).endDate, daysFromNow(2));
+});
+
 test('a full list refuses more until an item is stopped, which then cannot be edited', async () => {
   const patient = await people.patient();
   const add = () => patient.post('/medications', tacrolimus());

@@ -101,6 +101,30 @@ async function endReplacedItems(edit, order) {
   }
 }
 
+/** The last day that an item would have if no order had replaced it. */
+async function ownEndDate(trx, { id, patientId }) {
+  const changes = trx.selectFrom('medicationChanges').selectAll().where('medicationId', '=', id);
+  for (const change of await changes.orderBy('version', 'desc').execute()) {
+    const [before, after] = [JSON.parse(change.before), JSON.parse(change.after)];
+    const byOwner = change.changedBy === patientId || after.source === 'doctor';
+    if (!before || (byOwner && before.endDate !== after.endDate)) return after.endDate;
+  }
+}
+
+/** An order that is moved or stopped before it starts must leave neither overlap nor gap. */
+async function moveHandover(edit, { replacesIds }) {
+  if (replacesIds.length === 0) return;
+  const current = await activeMedications(edit.trx, edit.patient);
+  for (const item of current.filter(({ id }) => replacesIds.includes(id))) {
+    const [first] = current
+      .filter((order) => order.replacesIds.includes(item.id))
+      .sort((a, b) => a.startDate.localeCompare(b.startDate));
+    const uncut = { ...item, endDate: await ownEndDate(edit.trx, item) };
+    const wanted = first ? { ...item, ...endingBefore(first, uncut, edit.patient.today) } : uncut;
+    if (!isDeepStrictEqual(wanted, item)) await save(edit, item, wanted);
+  }
+}
+
 export async function addMedication(edit, body) {
   const medication = checked({
     times: [],
@@ -130,6 +154,7 @@ export async function editMedication(edit, before, { version, ...changes }) {
   // Once a patient has altered a former doctor's order, it is no longer that doctor's.
   const source = altersOrder && edit.user.role === 'patient' ? 'self' : before.source;
   const after = await save(edit, before, { ...wanted, source });
+  if (after.startDate !== before.startDate) await moveHandover(edit, after);
   await tellPatient(edit, before, after);
   return after;
 }
@@ -139,6 +164,7 @@ export async function stopMedication(edit, before, { version }) {
   if (before.stoppedAt) return before;
   assertCurrent(before, version);
   const after = await save(edit, before, { ...before, stoppedAt: nowIso() });
+  await moveHandover(edit, after);
   await tellPatient(edit, before, after);
   return after;
 }
