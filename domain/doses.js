@@ -2,7 +2,7 @@
 import { addDays, HOUR_MS, hourAndMinute, weekdayOf } from './calendar.js';
 import { isActive } from './medications.js';
 
-const MISSED_AFTER_MS = 2 * HOUR_MS;
+export const MISSED_AFTER_MS = 2 * HOUR_MS;
 export const MISSED_SENTENCE = 'Not logged. Do not take a double dose.';
 const ACROSS_MIDNIGHT_MS = 4 * HOUR_MS;
 

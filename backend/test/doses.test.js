@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '../../domain/calendar.js';
 import { daysFromNow, tacrolimus } from '../../testing/dailyCare.js';
 import { ZONES } from '../../testing/timeZones.js';
+import { nowIso } from '../database/queries.js';
 import { checkDoses } from '../modules/medications/doseChecks.js';
 import { clockIn } from '../modules/medications/queries.js';
 import { testServer } from './support/server.js';
@@ -70,6 +72,25 @@ test('a late "taken" replaces a missed dose, survives a repeat or a skip, and ca
   assert.deepEqual(await states(), ['taken']);
   await patient.must.delete(path);
   assert.deepEqual(await states(), []);
+});
+
+test('adding a time to an item logs no missed dose for a time that had already passed', async () => {
+  const patient = await people.patient();
+  const once = tacrolimus({ frequency: 'qd', times: ['08:00'] });
+  const { id } = await patient.must.post('/medications', once);
+  const longAgo = { createdAt: nowIso(-30 * DAY_MS), updatedAt: nowIso(-30 * DAY_MS) };
+  await app.write((trx) =>
+    trx.updateTable('medications').set(longAgo).where('id', '=', id).execute(),
+  );
+  const missedSlots = async () => {
+    await checkDoses(app, Date.now());
+    return new Set((await patient.must.get('/doses')).items.map(({ slot }) => slot));
+  };
+  await patient.must.delete(`/doses/${id}/${daysFromNow(0)}/08:00`);
+  assert.deepEqual(await missedSlots(), new Set(['08:00']));
+  const twice = { version: 1, frequency: 'bid', times: ['08:00', '20:00'] };
+  await patient.must.patch(`/medications/${id}`, twice);
+  assert.deepEqual(await missedSlots(), new Set(['08:00']));
 });
 
 test('a log for next week, for 25:00 or of "missed" is refused', async () => {

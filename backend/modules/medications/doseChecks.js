@@ -2,7 +2,12 @@
 // missed dose in the log. A row in `doseChecks` says when a patient's doses next need a look.
 import { randomUUID } from 'node:crypto';
 import { addDays, HOUR_MS } from '../../../domain/calendar.js';
-import { dosesAround, latestReminderDue, nextTurn } from '../../../domain/doses.js';
+import {
+  dosesAround,
+  latestReminderDue,
+  MISSED_AFTER_MS,
+  nextTurn,
+} from '../../../domain/doses.js';
 import { REMINDER_MESSAGE } from '../../../domain/reminders.js';
 import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
@@ -22,6 +27,10 @@ export function checkDosesSoon(trx, { id, timeZone }) {
     .onConflict((clash) => clash.column('patientId').doUpdateSet({ nextAt: now }))
     .execute();
 }
+
+// What the last check saw, it judged by the item as it was then. An edit asks for nothing earlier.
+const isBeforeEdit = ({ dueAt, medication }, { checkedAt }) =>
+  [checkedAt, medication.updatedAt].every((time) => iso(dueAt + MISSED_AFTER_MS) < time);
 
 async function logMissed(trx, patientId, doses, now) {
   const rows = doses
@@ -52,7 +61,8 @@ async function checkPatient(trx, patientId, now) {
   const patient = await patientWithClock(trx, patientId, now);
   const logs = await doseLogsSince(trx, patientId, addDays(patient.today, -1)).execute();
   const doses = dosesAround(await activeMedications(trx, patient), logs, now, patient.clock);
-  await logMissed(trx, patientId, doses, now);
+  const sinceEdit = doses.filter((dose) => !isBeforeEdit(dose, check));
+  await logMissed(trx, patientId, sinceEdit, now);
   if (latestReminderDue(doses) > Date.parse(check.checkedAt)) {
     await notify(trx, [patientId], { kind: 'dose', ...REMINDER_MESSAGE });
   }
