@@ -4,6 +4,9 @@ const hasCode = (error, pattern) => pattern.test(error.code ?? '');
 export const isUniqueViolation = (error) =>
   hasCode(error, /^(23505|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/);
 
+/** On PostgreSQL, another write can delete a record between our reading and referring to it. */
+export const isReferenceGone = (error) => hasCode(error, /^23503$/);
+
 // SQLite reports a spent quota as a failed write.
 export const isDiskFull = (error) =>
   hasCode(error, /^(53100|SQLITE_(FULL|IOERR_WRITE|IOERR_SHMSIZE)|ENOSPC|EDQUOT|EFBIG)$/);

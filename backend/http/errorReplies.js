@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
-import { isDatabaseDown, isDiskFull } from '../database/failures.js';
-import { HttpError } from './errors.js';
+import { isDatabaseDown, isDiskFull, isReferenceGone } from '../database/failures.js';
+import { HttpError, notFound } from './errors.js';
 
 const REFUSALS = {
   408: ['too_slow', 'The request took too long to arrive. Please try again.'],
@@ -19,6 +19,7 @@ function asHttpError(error) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new HttpError(error.statusCode, ...(REFUSALS[error.statusCode] ?? UNREADABLE));
   }
+  if (isReferenceGone(error)) return notFound();
   if (isDiskFull(error)) {
     return new HttpError(507, 'storage_full', 'The server is out of space, so this was not saved.');
   }
