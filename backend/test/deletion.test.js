@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { request } from 'node:http';
 import { test } from 'node:test';
+import { labItem } from '../../testing/labs.js';
+import { publishItem } from '../../testing/posts.js';
+import { nowIso } from '../database/queries.js';
 import { fullAccounts } from './support/fullAccounts.js';
 import { testServer } from './support/server.js';
 
@@ -135,4 +140,43 @@ test('a save that commits just after the deletion is erased by the hourly job', 
   await app.write((trx) => trx.insertInto('historyEvents').values(late).execute());
   await app.jobs.run('finish deletions');
   assert.deepEqual(await db.selectFrom('historyEvents').selectAll().execute(), []);
+});
+
+test('a save that is under way when its patient leaves is refused, and names them to nobody', async (t) => {
+  const server = await testServer({}, t);
+  const [patient, doctor] = [await server.people.patient(), await server.people.doctor()];
+  const item = await publishItem(doctor);
+  const saves = {
+    '/vitals': { type: 'heartRate', value: 140, measuredAt: nowIso() },
+    '/labs': { date: '2025-01-01', items: [labItem('potassium', 6.8)] },
+    '/adviser-applications': { doctorId: doctor.id },
+    '/consultations': { doctorId: doctor.id, contentId: item.id, question: 'Why?' },
+  };
+  const finishers = [];
+  for (const [path, body] of Object.entries(saves)) {
+    const headers = {
+      authorization: `Bearer ${patient.token}`,
+      'content-type': 'application/json',
+    };
+    const slow = request(server.url + path, { method: 'POST', headers });
+    const replied = once(slow, 'response');
+    slow.flushHeaders();
+    await once(server.app.server, 'request');
+    finishers.push(async () => {
+      slow.end(JSON.stringify(body));
+      return (await replied)[0].resume().statusCode;
+    });
+  }
+
+  await patient.must.delete('/me');
+  assert.deepEqual(await Promise.all(finishers.map((finish) => finish())), [401, 401, 401, 401]);
+  assert.deepEqual(tablesHolding(await dump(server.db), patient.id), ['users']);
+});
+
+test('moderators keep no name of a doctor who has left', async (t) => {
+  const server = await testServer({}, t);
+  await server.people.moderator();
+  const doctor = await server.people.doctor({ verified: false });
+  const { tables } = await deleteAndDump(server, doctor);
+  assert.deepEqual(tablesHolding(tables, doctor.displayName), []);
 });

@@ -1,5 +1,6 @@
 import { preparedRow } from '../../database/prepared.js';
 import { lock } from '../../database/transaction.js';
+import { signedOut } from '../../http/errors.js';
 import { findVerifiedDoctor } from '../doctors/queries.js';
 
 export const findUser = (db, userId) =>
@@ -17,9 +18,11 @@ const patientById = preparedRow((db, { patientId }) =>
 /** The profile with the patient's `id` and `displayName`. */
 export const findPatient = (db, patientId) => patientById(db, { patientId });
 
-/** Takes the patient's lock and reads the profile under it, in one round trip. */
+/** Takes the calling patient's lock and reads the profile under it, in one round trip. */
 export async function lockPatient(trx, patientId) {
   const [, patient] = await Promise.all([lock(trx, patientId), findPatient(trx, patientId)]);
+  // The account was deleted after this request was let in.
+  if (!patient) throw signedOut();
   return patient;
 }
 

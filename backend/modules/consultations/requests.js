@@ -7,6 +7,7 @@ import { insertOnce } from '../../database/inserts.js';
 import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { forbidden, invalid } from '../../http/errors.js';
+import { lockPatient } from '../accounts/queries.js';
 import { loadItem } from '../content/cards.js';
 import { markAsked } from '../content/progress.js';
 import { requireVisible } from '../content/visibility.js';
@@ -62,7 +63,7 @@ export async function requestConsultation(trx, user, request) {
   const { id = randomUUID(), doctorId, question, contentId } = request;
   const patientId = user.id;
   await lock(trx, doctorId);
-  await lock(trx, patientId);
+  await lockPatient(trx, patientId);
   if (!(await findVerifiedDoctor(trx, doctorId))) {
     throw forbidden('This doctor cannot take consultations just now.');
   }

@@ -40,8 +40,9 @@ export async function listMessages(db, consultation, pageQuery) {
 const update = (trx, id, changes) =>
   trx.updateTable('consultations').set(changes).where('id', '=', id).execute();
 
+// Under the patient's own lock, so that no message can follow the deletion of their account.
 async function takeTurn(trx, user, id) {
-  await lock(trx, `consultation ${id}`);
+  await lock(trx, (await requireConsultation(trx, user, id)).patientId);
   return requireConsultation(trx, user, id);
 }
 

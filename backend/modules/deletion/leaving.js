@@ -22,6 +22,10 @@ export async function patientLeaves(app, trx, { id }) {
 /** Nobody is left waiting for a reply, or planning a visit to a clinic that is no longer listed. */
 export async function doctorLeaves(app, trx, { id, displayName }) {
   await app.bindings.endAll(trx, id);
+  await trx
+    .deleteFrom('notifications')
+    .where((eb) => eb.and({ aboutUserId: id, kind: 'verification' }))
+    .execute();
   const waiting = await trx
     .updateTable('consultations')
     .set({ state: 'closed', updatedAt: nowIso() })

@@ -6,6 +6,7 @@ import { lock } from '../../database/transaction.js';
 import { conflict, forbidden, notFound } from '../../http/errors.js';
 import { idParams, page } from '../../http/schemas.js';
 import { publish } from '../../services/liveFeed.js';
+import { lockPatient } from '../accounts/queries.js';
 import { BINDING_READS, tellDoctor } from './bindings.js';
 import {
   applicationsWithNames,
@@ -24,6 +25,7 @@ const ACTIONS = {
 
 async function apply(trx, user, { id = randomUUID(), doctorId, message }) {
   await lock(trx, doctorId);
+  await lockPatient(trx, user.id);
   if (!(await findVerifiedDoctor(trx, doctorId))) throw notFound('We could not find this doctor.');
   const row = { id, patientId: user.id, doctorId, message: message ?? '', state: 'pending' };
   const values = { ...row, createdAt: nowIso() };

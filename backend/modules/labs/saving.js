@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { readLabReport } from '../../../domain/labReport.js';
 import { insertOnce } from '../../database/inserts.js';
 import { nowIso } from '../../database/queries.js';
-import { lock } from '../../database/transaction.js';
 import { assertValid, notFound } from '../../http/errors.js';
 import { publish } from '../../services/liveFeed.js';
+import { lockPatient } from '../accounts/queries.js';
 import { attachFiles, detachFiles } from '../files/attachments.js';
 import { replaceItems } from './items.js';
 import { describeReports, FILE_USE, findReport, itemsOfReports } from './reports.js';
@@ -21,7 +21,7 @@ function readValid(typed) {
 /** Creatinine is judged against the other reports, so a patient's writes take turns. */
 function writeInTurn(app, patient, work) {
   return app.write(async (trx) => {
-    await lock(trx, patient.id);
+    await lockPatient(trx, patient.id);
     publish(trx, [patient.id, patient.adviserId], { type: 'changed', refresh: ['labs'] });
     return work(trx);
   });
