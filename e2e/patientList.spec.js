@@ -84,3 +84,16 @@ test('on a small phone, a search shows its results at once, and Send needs no sc
   await button(page, 'Send').click();
   await expect(page.getByText(/^Choose (at least|what to)/).last()).toBeInViewport();
 });
+
+test('a patient who moves down between the loads of two pages is listed once', async ({ open }) => {
+  const { doctor, patients } = await doctorWithPatients();
+  const page = await open(doctor, '/patients');
+  await expect(rows(page)).toHaveCount(50);
+  const moved = await doctor.must.get(`/patients/${patients[0].id}`);
+  await page.route(isLaterPage, async (route) => {
+    const { items, ...rest } = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...rest, items: [...items, moved] } });
+  });
+  await text(page, 'Patient 59').scrollIntoViewIfNeeded();
+  await expect(rows(page)).toHaveText(NAMES);
+});
