@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Chips } from '../../../components/Chips';
 import { PagedList } from '../../../components/PagedList';
+import { useTitle } from '../../../navigation/useTitle';
 import { consultationsQuery } from '../../../services/consultations';
 import { ConsultationCard } from './ConsultationCard';
 
@@ -12,6 +13,7 @@ const STATES = [
 ];
 
 export function Inbox() {
+  useTitle('Inbox');
   const [state, setState] = useState('open');
   return (
     <PagedList

@@ -72,7 +72,7 @@ export function ContentRow({ item, note }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
+  card: { paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
   cover: {
     width: '100%',
     aspectRatio: 2,
