@@ -140,8 +140,9 @@ test('a tagged item appears under its curve, and below the seek-care banner', as
   await publishItem(doctor, { title: 'High readings', tags: ['potassium'] });
   await publishItem(doctor, { title: 'About weight', tags: ['weight'] });
   const items = [{ code: 'potassium', value: 6.4, unit: 'mmol/L' }];
-  await patient.must.post('/labs', { date: new Date().toISOString().slice(0, 10), items });
-  const page = await open(patient, '/labs');
+  const date = new Date().toISOString().slice(0, 10);
+  const report = await patient.must.post('/labs', { date, items });
+  const page = await open(patient, `/labs/${report.id}`);
   const related = await card(page, 'High readings').boundingBox();
   expect(related.y).toBeGreaterThan((await text(page, 'Seek care promptly').boundingBox()).y);
   await expect(card(page, 'About weight')).toHaveCount(0);
