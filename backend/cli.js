@@ -24,7 +24,8 @@ Settings, from the environment:
   DEFAULT_COUNTRY         For phone numbers typed without a country code, such as GB
   PUBLIC_URL              The address that people use
   TRUST_PROXY             true, a number of proxies, or their addresses
-  RATE_LIMIT_PER_MINUTE   Requests per signed-in user (1200)`;
+  RATE_LIMIT_PER_MINUTE   Requests per signed-in user (1200)
+  FILE_ALLOWANCE_MB       Photos and PDFs that one account may hold (2048)`;
 
 async function run([command = 'serve', ...rest]) {
   if ([command, ...rest].some((word) => word === '--help' || word === '-h')) {

@@ -56,6 +56,7 @@ const environment = z.object({
     )
     .default('false'),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e12).default(1200),
+  FILE_ALLOWANCE_MB: wholeNumber(1, 1e9).default(2048),
   NODE_ENV: z.string().optional(),
 });
 
@@ -90,5 +91,6 @@ export function readSettings(variables) {
     publicUrl,
     trustProxy: trustedProxies(env.TRUST_PROXY),
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
+    fileAllowanceMb: env.FILE_ALLOWANCE_MB,
   };
 }

@@ -37,6 +37,7 @@ test('each bad setting is refused with a sentence that names it', () => {
     PUBLIC_URL: ['kidney.example.org'],
     TRUST_PROXY: ['perhaps'],
     RATE_LIMIT_PER_MINUTE: ['0', 'many'],
+    FILE_ALLOWANCE_MB: ['0', '2 GB'],
   };
   for (const [name, values] of Object.entries(bad)) {
     const namesIt = (error) =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { perAddress } from '../../http/addressLimits.js';
 import { invalid } from '../../http/errors.js';
 import { done } from '../../http/schemas.js';
 import { normaliseIdentity } from './identity.js';
@@ -8,8 +9,8 @@ import * as schemas from './schemas.js';
 import { endSessions } from './sessions.js';
 import { forgetExpired, requestCode, verifyCode } from './signIn.js';
 
-// Sign-in has limits of its own, which a whole clinic on one network stays under.
-const signInConfig = { public: true, rateLimit: false };
+// Each route counts apart. A clinic of 100 on one network could all use every try in one minute.
+const signInConfig = { public: true, rateLimit: perAddress(1200) };
 const codeSent = z.object({ identity: z.string() });
 const signedIn = z.object({ token: z.string(), user: schemas.me });
 

@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { normalizeIP } from '@fastify/rate-limit';
 import { HOUR_MS } from '../../../domain/calendar.js';
 import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
+import { isLoopback } from '../../http/addressLimits.js';
 import { HttpError, invalid, tooMany } from '../../http/errors.js';
 import { isSameHash } from '../../services/keyedHash.js';
 import { isEmail } from './identity.js';
@@ -12,7 +14,6 @@ const TRIES_PER_CODE = 5;
 const UNUSED_CODES_PER_HOUR = 5;
 const CODES_PER_NETWORK_PER_HOUR = 1000;
 const DELETED_IDENTITY_MS = 30 * 24 * HOUR_MS;
-const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
 
 const identityHashOf = (app, identity) => app.keyedHash('identity', identity);
 
@@ -47,9 +48,12 @@ export async function requestCode(app, identity, address) {
   await app.write(async (trx) => {
     await lock(trx, identityHash);
     await countRequest(trx, identityHash, UNUSED_CODES_PER_HOUR);
-    // Loopback is the operator, or a proxy that would otherwise put everyone under one limit.
-    if (!LOOPBACK.test(address)) {
-      await countRequest(trx, app.keyedHash('address', address), CODES_PER_NETWORK_PER_HOUR);
+    if (!isLoopback(address)) {
+      await countRequest(
+        trx,
+        app.keyedHash('address', normalizeIP(address ?? '')),
+        CODES_PER_NETWORK_PER_HOUR,
+      );
     }
     await trx
       .insertInto('signInCodes')

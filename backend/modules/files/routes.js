@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { MAX_FILE_BYTES } from '../../../domain/files.js';
 import { invalid, notFound } from '../../http/errors.js';
 import { attachment, id } from '../../http/schemas.js';
+import { createAllowance } from './allowance.js';
 import { DOCUMENT_TYPES } from './attachments.js';
 import { sendFile } from './sendFile.js';
 import { issueTicket, userOfTicket } from './tickets.js';
@@ -21,22 +22,27 @@ export default async function files(app) {
     return file;
   }
 
+  async function storeUpload(request) {
+    const { path, name } = await app.media.receive(request, MAX_FILE_BYTES);
+    try {
+      // file-type throws on some cut-off files, which are no more use than unknown ones.
+      const mimeType = (await fileTypeFromFile(path).catch(() => null))?.mime;
+      if (!DOCUMENT_TYPES.includes(mimeType)) {
+        throw invalid({ file: 'Choose a photo (JPEG, PNG or WebP) or a PDF.' });
+      }
+      return await app.media.keep({ path, name, mimeType, ownerId: request.user.id });
+    } finally {
+      await rm(path, { force: true });
+    }
+  }
+
+  const withinAllowance = createAllowance(app);
   app.post(
     '/files',
     { schema: { consumes: ['multipart/form-data'], response: { 201: uploaded } } },
     async (request, reply) => {
-      const { path, name } = await app.media.receive(request, MAX_FILE_BYTES);
-      try {
-        // file-type throws on some cut-off files, which are no more use than unknown ones.
-        const mimeType = (await fileTypeFromFile(path).catch(() => null))?.mime;
-        if (!DOCUMENT_TYPES.includes(mimeType)) {
-          throw invalid({ file: 'Choose a photo (JPEG, PNG or WebP) or a PDF.' });
-        }
-        reply.code(201);
-        return await app.media.keep({ path, name, mimeType, ownerId: request.user.id });
-      } finally {
-        await rm(path, { force: true });
-      }
+      const file = await withinAllowance(request.user.id, () => storeUpload(request));
+      return reply.code(201).send(file);
     },
   );
 
