@@ -41,6 +41,8 @@ export function replyWithError(thrown, request, reply) {
   const { statusCode, error } = explainError(thrown, request.log, request);
   if (error.retryAfterSeconds) reply.header('retry-after', error.retryAfterSeconds);
   if (statusCode === 416) reply.headers(thrown.headers);
+  // Node has let go of an upgrade's socket, so no timeout or shutdown would ever close it.
+  if (request.raw.upgrade) reply.raw.once('finish', () => request.raw.socket.destroy());
   reply.code(statusCode).type('application/json').header('cache-control', 'no-store');
   reply.send({ error });
 }

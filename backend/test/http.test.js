@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { addLabReport, say } from '../../testing/posts.js';
 import { testServer } from './support/server.js';
@@ -74,4 +76,19 @@ test('the root leads to the app, with headers that work over plain http', async 
   assert.match(headers['content-security-policy'], /default-src 'self'/);
   assert.doesNotMatch(headers['content-security-policy'], /upgrade-insecure/);
   assert.equal(headers['strict-transport-security'], undefined);
+});
+
+test('a refused WebSocket upgrade is hung up on, so that it cannot hold up a shutdown', async () => {
+  for (const [path, status] of Object.entries({
+    '/me': 401,
+    '/nowhere': 404,
+    '/doctors/%E0': 400,
+  })) {
+    const socket = connect(new URL(url).port, '127.0.0.1');
+    socket.setTimeout(10_000, () => socket.destroy(new Error(`${path} was left open.`)));
+    socket.write(
+      `GET ${path} HTTP/1.1\r\nHost: a\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n`,
+    );
+    assert.match(await text(socket), new RegExp(`^HTTP/1.1 ${status}.*"message"`, 's'));
+  }
 });
