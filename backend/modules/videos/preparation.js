@@ -43,11 +43,10 @@ async function prepare(app, video, shutdown) {
   const { key, ownerId, name } = video;
   const [target, coverTarget] = [app.media.tempPath(), app.media.tempPath()];
   try {
-    const paths = { source: app.media.pathOf(video.sourceKey), target, coverTarget };
-    const { hasCover, ...facts } = await runStep('prepare', paths, {
-      signal: shutdown,
-      timeoutMs: LONGEST_PREPARATION_MS,
-    });
+    const limits = { signal: shutdown, timeoutMs: LONGEST_PREPARATION_MS };
+    const source = app.media.pathOf(video.sourceKey);
+    const facts = await runStep('prepare', { source, target }, limits);
+    const { hasCover } = await runStep('cover', { ...facts, target, coverTarget }, limits);
     const { size } = await app.media.keep({
       key,
       path: target,

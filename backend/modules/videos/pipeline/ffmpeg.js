@@ -58,9 +58,22 @@ async function isHdr(source, signal) {
   return /smpte2084|arib-std-b67/.test(stdout);
 }
 
-// The most typical of 30 frames a little way in, which passes over a black or blurred opening.
+// The most typical of 5 frames a little way in, which passes over a black or blurred opening.
 export async function pickCover(video, target, durationSeconds, signal) {
   const from = String(Math.min(durationSeconds / 10, 5));
-  const options = ['-vf', `${FIT},thumbnail=30`, '-frames:v', '1', '-q:v', '5', '-f', 'mjpeg'];
-  await run('ffmpeg', [...QUIET, '-ss', from, ...input(video), ...options, target], { signal });
+  const options = [
+    '-vf',
+    `framestep=6,${FIT},thumbnail=5`,
+    '-frames:v',
+    '1',
+    '-q:v',
+    '5',
+    '-f',
+    'mjpeg',
+  ];
+  await run(
+    'ffmpeg',
+    [...QUIET, '-threads', '1', '-ss', from, ...input(video), ...options, target],
+    { signal },
+  );
 }

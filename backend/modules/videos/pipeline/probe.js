@@ -13,7 +13,7 @@ const HDR_TRANSFERS = ['pq', 'hlg'];
 // Formats are named so that a playlist can never make the library open another file.
 export async function withVideo(path, use) {
   const input = new Input({
-    source: new FilePathSource(path),
+    source: new FilePathSource(path, { maxCacheSize: 2 ** 20 }),
     formats: [MP4, QTFF, WEBM, MATROSKA],
   });
   try {

@@ -6,6 +6,7 @@ import { DAMAGED, VideoRefusal } from './refusal.js';
 // Reserving room for the index needs no memory, but leaves a gap of several times its size. Players
 // skip a large gap and download a small one, so small files are laid out exactly, in memory.
 const IN_MEMORY_BYTES = 48 * 2 ** 20;
+const WRITE_BYTES = 256 * 1024;
 
 // Copies the picture and sound into a new MP4 with its index first. Tags and every other track
 // are left behind, since phones write the filming location into both.
@@ -19,7 +20,7 @@ export function remux(source, target) {
       input,
       output: new Output({
         format: new Mp4OutputFormat({ fastStart }),
-        target: new FilePathTarget(target),
+        target: new FilePathTarget(target, { chunkSize: WRITE_BYTES }),
       }),
       tracks: 'primary',
       video: exactCount,

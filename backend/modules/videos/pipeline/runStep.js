@@ -6,7 +6,8 @@ import { VideoRefusal } from './refusal.js';
 export function runStep(name, paths, { signal, timeoutMs }) {
   signal?.throwIfAborted();
   const child = fork(new URL('./child.js', import.meta.url), [name, JSON.stringify(paths)], {
-    execArgv: ['--max-old-space-size=512'],
+    // Collecting early halves the peak of a long copy.
+    execArgv: ['--max-old-space-size=512', '--optimize-for-size'],
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     timeout: timeoutMs,
   });

@@ -13,17 +13,23 @@ export async function inspect({ source }) {
   throw new VideoRefusal(CANNOT_CONVERT);
 }
 
-// Writes the file that is served, and its cover where there is an ffmpeg to decode a frame.
-export async function prepare({ source, target, coverTarget }, signal) {
+// Writes the file that is served.
+export async function prepare({ source, target }, signal) {
   const upload = await inspect({ source });
   await (upload.method === 'copy' ? remux(source, target) : convert(source, target, signal));
   const { playable, durationSeconds, width, height } = await probe(target);
   if (!playable || fallsShort(durationSeconds, upload.durationSeconds)) {
     throw new VideoRefusal(DAMAGED);
   }
+  return { durationSeconds, width, height };
+}
+
+// Writes a cover where there is an ffmpeg to decode a frame. As a step of its own, it starts once
+// the memory of the copy has been given back.
+export async function cover({ target, coverTarget, durationSeconds }, signal) {
   const hasCover = await pickCover(target, coverTarget, durationSeconds, signal).then(
     () => existsSync(coverTarget),
     () => false,
   );
-  return { durationSeconds, width, height, hasCover };
+  return { hasCover };
 }
