@@ -3,7 +3,7 @@ import { clipPath } from '../backend/test/support/videos.js';
 import { readFileSync } from 'node:fs';
 import { MINUTE_OF_CAPTIONS, publishVideo } from '../testing/videos.js';
 import { expectAccessible, expectNothingClipped, squeeze } from './support/access.js';
-import { button, choose, expect, people, test, text } from './support/app.js';
+import { button, choose, expect, field, people, test, text } from './support/app.js';
 
 const sample = (ending) =>
   fileURLToPath(
@@ -67,6 +67,41 @@ test('a video waits to be started, then plays, pauses, skips and seeks', async (
   await button(page, 'Back 10 seconds').click();
   await expectSecond(page, 30);
   await expect(page.getByTestId('caption')).toHaveText('Step 11 of the lesson.');
+});
+
+test('a tap on the card starts the video loading, and nothing does before', async ({ open }) => {
+  const adviser = await people.doctor();
+  const own = await publishVideo(adviser, clipPath('minute.mp4'), { title: 'Early start' });
+  await people.bind(patient, adviser);
+  const page = await open(patient, '/me');
+  const asked = [];
+  page.on('request', (request) => request.url().includes(own.videoKey) && asked.push(request));
+  const held = [];
+  await page.route(`**/content/${own.id}`, (route) => held.push(route));
+  await page.goto('/app/learn');
+  await text(page, 'Early start').hover();
+  expect(asked).toEqual([]);
+  await text(page, 'Early start').click();
+  await expectLoaded(page);
+  expect(asked.map((request) => request.resourceType())).not.toContain('xhr');
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await expect(button(page, 'Play')).toBeVisible();
+  expect(await media(page, 'paused')).toBe(true);
+});
+
+test('a question asked at one second opens there for the doctor', async ({ open }) => {
+  const page = await openLesson(open);
+  await seekBar(page).fill('37');
+  await button(page, 'I have a question').click();
+  await field(page, 'Your question').fill('Which arm?');
+  await button(page, 'Send to the doctor').click();
+  await expect(page).toHaveURL(/consultations\/[\da-f-]{36}/);
+  const desk = await open(doctor, new URL(page.url()).pathname.replace('/app', ''));
+  await text(desk, 'Video, at 0:37').click();
+  await expectLoaded(desk);
+  await expectSecond(desk, 37);
+  expect(await media(desk, 'paused')).toBe(true);
 });
 
 test('speed and the captions switch are remembered', async ({ open }) => {

@@ -4,7 +4,8 @@ import { readdirSync } from 'node:fs';
 import http from 'node:http';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { preparedVideo, uploadVideo } from '../../testing/videos.js';
+import { publishItem } from '../../testing/content.js';
+import { preparedVideo, publishVideo, uploadVideo } from '../../testing/videos.js';
 import { eventually, testServer } from './support/server.js';
 import { clip, clipPath } from './support/videos.js';
 
@@ -68,6 +69,30 @@ test('a ready video honours byte ranges, by token and by ticket', async () => {
     await doctor.must.get(`/files/${key}`, { range: 'bytes=-50' }),
     whole.subarray(-50),
   );
+});
+
+test('the ticket on a card opens its video until that is withdrawn or the session ends', async () => {
+  const [author, patient] = [await people.doctor(), await people.patient()];
+  const { id, videoKey } = await publishVideo(author, clipPath('index-first.mp4'));
+  const course = await publishItem(author, { kind: 'course', lessonIds: [id] });
+  const cards = [
+    (await patient.must.get(`/content?kind=video&authorId=${author.id}`)).items[0],
+    await patient.must.get(`/content/${id}`),
+    (await patient.must.get(`/content/${course.id}`)).lessons[0],
+  ];
+  const open = async ({ video }) => {
+    const path = `/files/${videoKey}?ticket=${video.ticket}`;
+    return (await people.anonymous.get(path, { range: 'bytes=0-9' })).status;
+  };
+  for (const card of cards) {
+    assert.equal(await open(card), 206);
+    const minutesLeft = (Date.parse(card.video.expiresAt) - Date.now()) / 60_000;
+    assert.ok(minutesLeft > 29 && minutesLeft <= 60);
+  }
+  await author.must.post(`/content/${id}/unpublish`);
+  assert.equal(await open(cards[0]), 404);
+  await patient.must.post('/auth/sign-out');
+  assert.equal(await open(cards[0]), 401);
 });
 
 test('the uploader hears through the live feed when a video is ready', async () => {

@@ -3,10 +3,12 @@ import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { lockAsync, unlockAsync } from 'expo-screen-orientation';
+import { publishItem } from '../../testing/content.js';
 import { MINUTE_OF_CAPTIONS, publishVideo } from '../../testing/videos.js';
 import { usePlayerSettings } from '../modules/videos/hooks/usePlayerSettings';
 import { queryClient } from '../services/queries';
 import { signOut } from '../services/accounts';
+import { api } from '../services/api';
 import { sendVideo } from '../services/videoTransport';
 import { launchApp, openAppAs, people, phone, setAppState, setOnline, tap } from '../testing/app';
 
@@ -46,6 +48,14 @@ const never = () => new Promise(() => {});
 async function openLesson() {
   await openAppAs(patient, `/learn/${item.id}`);
   await playerReady();
+}
+
+async function restartOffline() {
+  setOnline(false);
+  await launchApp('/me');
+  queryClient.clear();
+  await AsyncStorage.removeItem(`user:${patient.id}:queries`);
+  await launchApp('/learn');
 }
 
 async function watchHalfASecond() {
@@ -169,12 +179,8 @@ describe('a download', () => {
 
   test('plays with its captions after a restart with no connection and no cache', async () => {
     await download();
-    setOnline(false);
-    await launchApp('/me');
-    queryClient.clear();
-    await AsyncStorage.removeItem(`user:${patient.id}:queries`);
     const streamed = phone.player;
-    await launchApp('/learn');
+    await restartOffline();
     await tap('Downloaded videos (1)');
     await tap(/A short lesson/);
     await playerReady(streamed);
@@ -184,6 +190,45 @@ describe('a download', () => {
     await watchHalfASecond();
     setOnline(true);
     await waitFor(async () => expect((await savedProgress()).watched).toEqual([[0, 0.5]]));
+  });
+
+  test('is in the Saved list with no connection, and plays from there', async () => {
+    await download();
+    const streamed = phone.player;
+    await restartOffline();
+    await tap('Show saved');
+    await tap(/A short lesson/);
+    await playerReady(streamed);
+    expect(phone.files.has(phone.player.source.uri)).toBe(true);
+    await tap('Play');
+    expect(phone.player.playing).toBe(true);
+  });
+
+  test('plays as a lesson of a saved course, which is worked through offline', async () => {
+    const article = await publishItem(doctor, { title: 'First read this' });
+    const lessonIds = [article.id, item.id];
+    const course = await publishItem(doctor, { kind: 'course', title: 'Two steps', lessonIds });
+    await download();
+    const streamed = phone.player;
+    await launchApp(`/learn/${course.id}`);
+    await tap('Save');
+    await screen.findByText('The text is ready to read offline.');
+
+    await restartOffline();
+    await tap('Show saved');
+    await tap(/Two steps/);
+    await tap('Start the course');
+    await screen.findByText('Three.');
+    await tap('I understand');
+    await tap('Next lesson');
+    await playerReady(streamed);
+    await shows('caption', 'Step 1 of the lesson.');
+    await tap('Back to the course');
+    await screen.findByText('1 of 2 lessons done');
+
+    setOnline(true);
+    const progress = async () => (await patient.must.get(`/content/${course.id}`)).progress;
+    await waitFor(async () => expect((await progress()).fraction).toBe(0.5));
   });
 
   test('shows its progress, and cancelling leaves nothing', async () => {
@@ -246,4 +291,69 @@ test("an upload is sent from the phone's disk, and a refusal gives the server's 
     message: expect.stringMatching(/not a video/),
     retryable: false,
   });
+});
+
+describe('opened from its card', () => {
+  async function showCard() {
+    const adviser = await people.doctor();
+    const own = await publishVideo(adviser, CLIP);
+    await people.bind(patient, adviser);
+    await openAppAs(patient, '/learn');
+    await screen.findByText('A short lesson');
+    return { own, adviser };
+  }
+
+  // Holds back the item's reply, and gives the function that lets it through.
+  function holdItem({ id }) {
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    const hold = api.interceptors.request.use(async (config) => {
+      if (config.url === `/content/${id}`) await held;
+      return config;
+    });
+    return () => {
+      api.interceptors.request.eject(hold);
+      release();
+    };
+  }
+
+  test('a video loads before its item arrives, then takes the place reached elsewhere', async () => {
+    const { own } = await showCard();
+    await patient.must.put(`/content/${own.id}/progress`, { position: 20, at: new Date() });
+    const [earlier, release] = [phone.player, holdItem(own)];
+    await tap(/A short lesson/);
+    await playerReady(earlier).finally(release);
+    const { player } = phone;
+    await shows('elapsed', '0:20');
+    expect([phone.player === player, player.currentTime, player.playing]).toEqual([
+      true,
+      20,
+      false,
+    ]);
+  });
+
+  test('a video that has since been withdrawn says so', async () => {
+    const { own, adviser } = await showCard();
+    const release = holdItem(own);
+    await tap(/A short lesson/);
+    await adviser.must.post(`/content/${own.id}/unpublish`).finally(release);
+    await screen.findByText(/could not find this/);
+    expect(screen.queryByTestId('video-view')).toBeNull();
+  });
+});
+
+test('the link in a question opens the video at that second', async () => {
+  await leaveAt(10);
+  const { id } = await patient.must.post('/consultations', {
+    doctorId: doctor.id,
+    question: 'Which arm?',
+    contentId: item.id,
+    contentPosition: 42,
+  });
+  const earlier = phone.player;
+  await openAppAs(patient, `/consultations/${id}`);
+  await tap(/Video, at 0:42/);
+  await playerReady(earlier);
+  await shows('elapsed', '0:42');
+  expect([phone.player.currentTime, phone.player.playing]).toEqual([42, false]);
 });

@@ -1,13 +1,17 @@
+import { useState } from 'react';
 import { QueryState, readableData } from '../components/QueryState';
 import { Screen } from '../components/Screen';
 import { ItemView } from '../modules/content/components/ItemView';
 import { useItem } from '../modules/content/hooks/useItem';
+import { knownVideoCard } from '../services/content';
 
 function Item({ id, courseId, position }) {
   const query = useItem(id);
   const item = readableData(query);
+  const [card] = useState(() => knownVideoCard(id));
+  const shown = item ?? (query.isError || query.isPaused ? undefined : card);
   const startAt = Number(position) >= 0 ? Number(position) : undefined;
-  if (item) return <ItemView item={item} courseId={courseId} startAt={startAt} />;
+  if (shown) return <ItemView item={shown} isCard={!item} courseId={courseId} startAt={startAt} />;
   return (
     <Screen>
       <QueryState query={query} />

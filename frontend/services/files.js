@@ -9,11 +9,12 @@ const uploaded = new Map();
 
 export const fileUrl = (key) => `${SERVER_URL}/files/${key}`;
 export const fileSource = (key) => ({ uri: fileUrl(key), headers: authHeaders() });
+export const withTicket = (key, ticket) => `${fileUrl(key)}?ticket=${encodeURIComponent(ticket)}`;
 
 // A URL that needs no header, for players and viewers that cannot send one.
 export async function ticketUrl(key) {
   const { ticket } = await api.post(`/files/${key}/ticket`);
-  return `${fileUrl(key)}?ticket=${encodeURIComponent(ticket)}`;
+  return withTicket(key, ticket);
 }
 
 // Sends a picked { uri, name, mimeType } as the multipart field "file".

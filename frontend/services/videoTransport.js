@@ -1,8 +1,16 @@
 import { File, UploadType } from 'expo-file-system';
 import { api, ApiError, authHeaders } from './api';
+import { isOnline } from './connection';
 import { fileSource } from './files';
 import { SERVER_URL } from './serverUrl';
 import { downloadedUri } from './videoDownloads';
+
+// What can be tried without asking the server first.
+export function knownSource({ key }) {
+  const uri = downloadedUri(key);
+  if (uri) return { uri };
+  return isOnline() ? fileSource(key) : null;
+}
 
 export async function playableSource(key) {
   const uri = downloadedUri(key);

@@ -19,6 +19,7 @@ import {
   recommendBody,
 } from './schemas.js';
 import { FILE_USES } from './store.js';
+import { withVideoTicket } from './videos.js';
 import { findHead, isPublic, maySee, MEMBERS, requireOwn, requireVisible } from './visibility.js';
 
 const onItem = (roles, reply, schema) => ({
@@ -40,6 +41,7 @@ export default async function content(app) {
     trx.deleteFrom('contentRecommendations').where('userId', '=', patientId).execute(),
   );
 
+  const withTickets = (user, cards) => cards.map((each) => withVideoTicket(app, user, each));
   const writeOnVisible = ({ user, params }, work) =>
     app.write(async (trx) => work(trx, await requireVisible(trx, user, params.id)));
 
@@ -49,7 +51,10 @@ export default async function content(app) {
       config: { roles: MEMBERS },
       schema: { querystring: feedQuery, response: { 200: page(card) } },
     },
-    ({ user, query }) => listContent(db, user, query),
+    async ({ user, query }) => {
+      const { items, nextCursor } = await listContent(db, user, query);
+      return { items: withTickets(user, items), nextCursor };
+    },
   );
 
   app.get(
@@ -61,7 +66,8 @@ export default async function content(app) {
   app.get('/content/:id', onItem(MEMBERS, item), async ({ user, params }) => {
     const stored = await loadItem(db, params.id);
     if (!stored || !maySee(user, stored)) throw notFound();
-    return presentItem(db, user, stored);
+    const shown = await presentItem(db, user, stored);
+    return { ...withVideoTicket(app, user, shown), lessons: withTickets(user, shown.lessons) };
   });
 
   app.put('/content/:id/progress', onItem(MEMBERS, progress, { body: progressBody }), (request) =>

@@ -87,6 +87,18 @@ export const card = z.object({
   coverKey: optionalText,
   posterKey: optionalText,
   videoKey: optionalText,
+  video: z
+    .object({
+      key: z.string(),
+      state: z.string(),
+      durationSeconds: z.number().nullable(),
+      width: z.number().nullable(),
+      height: z.number().nullable(),
+      size: z.coerce.number(),
+      ticket: z.string().optional(),
+      expiresAt: z.string().optional(),
+    })
+    .nullable(),
   authorId: z.string(),
   author: z.object({
     id: z.string(),
@@ -112,16 +124,6 @@ export const item = card.extend({
   body: z.string(),
   whatToDo: z.string(),
   cues: z.array(z.object({ start: z.number(), end: z.number(), text: z.string() })),
-  video: z
-    .object({
-      key: z.string(),
-      state: z.string(),
-      durationSeconds: z.number().nullable(),
-      width: z.number().nullable(),
-      height: z.number().nullable(),
-      size: z.coerce.number(),
-    })
-    .nullable(),
   lessonIds: z.array(z.string()),
   lessons: z.array(card),
 });

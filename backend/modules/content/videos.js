@@ -1,10 +1,18 @@
 import { invalid } from '../../http/errors.js';
+import { issueSteadyTicket } from '../files/tickets.js';
 import { findVideo } from '../videos/queries.js';
 
 export async function findVideos(db, keysOrNulls) {
   const keys = keysOrNulls.filter(Boolean);
   if (keys.length === 0) return [];
   return db.selectFrom('videos').selectAll().where('key', 'in', keys).execute();
+}
+
+/** With its ticket on the card, a video starts to load at the tap and not a round trip later. */
+export function withVideoTicket(app, user, card) {
+  if (card.video?.state !== 'ready') return card;
+  const ticket = issueSteadyTicket(app, user.sessionId, card.video.key);
+  return { ...card, video: { ...card.video, ...ticket } };
 }
 
 /** A draft may hold a video that is still being prepared. A published item may not. */

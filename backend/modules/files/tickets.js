@@ -12,6 +12,12 @@ export function issueTicket(app, sessionId, fileKey, expiresAt = Date.now() + LI
   };
 }
 
+/** Lasts half an hour or more, and stays the same for as long, so a refetched list is unchanged. */
+export function issueSteadyTicket(app, sessionId, fileKey) {
+  const step = LIFETIME_MS / 2;
+  return issueTicket(app, sessionId, fileKey, Math.floor(Date.now() / step) * step + LIFETIME_MS);
+}
+
 export function userOfTicket(app, ticket, fileKey) {
   const [, sessionId, expiresAt, signature] = TICKET.exec(ticket) ?? [];
   if (!signature || Number(expiresAt) < Date.now()) return null;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { wasPlayed } from '../../../domain/playback.js';
 import { mergeRanges } from '../../../domain/progress.js';
+import { knownSource } from '../../services/videoTransport';
 import { createSourceKeeper } from './sourceKeeper';
 
 const TICK_MS = 250;
@@ -11,17 +12,18 @@ const IDLE_TICKS_MEANING_PAUSED = 4;
 
 // What the viewer asked for and has seen. It outlives each expo-video player, so that a new one,
 // made after a dropped connection or an expired ticket, carries on at the same second.
-export function createPlayback({ videoKey, duration, start, onProgress }) {
+export function createPlayback({ video, start, onProgress }) {
+  const duration = video.durationSeconds;
   const store = createStore(() => ({
     position: start,
     playing: false,
     loading: true,
     touched: false,
-    source: null,
+    source: knownSource(video),
     trouble: null,
   }));
   const { getState: get, setState: set } = store;
-  const keeper = createSourceKeeper(videoKey, store, () => (player = null));
+  const keeper = createSourceKeeper(video.key, store, () => (player = null));
   let player = null;
   let placed = false;
   let speed = 1;

@@ -1,6 +1,6 @@
 import { backoffDelay } from '../../services/backoff';
 import { onOnline } from '../../services/connection';
-import { videoSource } from '../../services/videoSource';
+import { playableSource } from '../../services/videoTransport';
 
 const STALL_MS = 8000;
 const MAX_FAILURES = 5;
@@ -29,7 +29,7 @@ export function createSourceKeeper(videoKey, { getState, setState }, dropPlayer)
     stalledMs = playedSeconds = 0;
     setState(({ trouble }) => ({ loading: true, trouble: trouble?.final ? null : trouble }));
     try {
-      const source = await videoSource(videoKey);
+      const source = await playableSource(videoKey);
       // expo-video makes a new player only for a source that differs.
       if (mine === attempt) setState({ source: { ...source, attempt }, trouble: null });
     } catch (error) {
@@ -50,7 +50,7 @@ export function createSourceKeeper(videoKey, { getState, setState }, dropPlayer)
   return {
     retry,
     open() {
-      load();
+      if (!getState().source) load();
       const stopListening = onOnline(() => (getState().trouble || getState().loading) && retry());
       return () => {
         stopListening();

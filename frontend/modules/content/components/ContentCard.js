@@ -5,7 +5,6 @@ import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { formatDate } from '../../../services/dates';
 import { useUser } from '../../../services/session';
-import { anticipateVideo } from '../../../services/videoSource';
 import { colors, radius, space, useTextScale } from '../../../theme';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { useProgressOf } from '../hooks/useProgress';
@@ -13,21 +12,13 @@ import { kindAndLength } from '../labels';
 import { Cover } from './Cover';
 import { ProgressLine } from './ProgressLine';
 
-function useOpenCard() {
-  const open = useOpenItem();
-  return ({ id, videoKey }) => {
-    if (videoKey) anticipateVideo(videoKey);
-    open(id);
-  };
-}
-
 export function ContentCard({ item }) {
-  const open = useOpenCard();
+  const open = useOpenItem();
   const progress = useProgressOf()(item);
   const { adviser } = useUser();
   const isNew = item.authorId === adviser?.id && !progress.opened;
   return (
-    <Card onPress={() => open(item)} style={styles.card}>
+    <Card onPress={() => open(item.id)} style={styles.card}>
       <Cover item={item} style={styles.cover} />
       <Stack gap="sm" style={styles.words}>
         <Text variant="heading" role={undefined} aria-level={undefined}>
@@ -51,11 +42,11 @@ export function ContentCard({ item }) {
 
 // The small form, for a short list inside a Card.
 export function ContentRow({ item, note }) {
-  const open = useOpenCard();
+  const open = useOpenItem();
   const progress = useProgressOf()(item);
   const roomForCover = useTextScale() < 1.5;
   return (
-    <Card inset onPress={() => open(item)}>
+    <Card inset onPress={() => open(item.id)}>
       <Row top gap="md">
         {roomForCover && <Cover small item={item} style={styles.thumbnail} />}
         <Stack gap="xs" grow>

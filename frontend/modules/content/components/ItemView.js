@@ -1,46 +1,29 @@
-import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
-import { Screen } from '../../../components/Screen';
-import { colors } from '../../../theme';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { VideoLesson } from '../../videos/components/VideoLesson';
 import { useAskAuthor } from '../hooks/useAskAuthor';
+import { useHeadStart } from '../hooks/useHeadStart';
 import { useProgress } from '../hooks/useProgress';
 import { ItemActions } from './ItemActions';
 import { ItemEnding } from './ItemEnding';
-import { InformationNotice, ItemHeading } from './ItemHeading';
 import { Lessons } from './Lessons';
-import { Reader, useBlocks } from './Reader';
-import { Block } from './reader/Block';
-
-// A video's or a course's page: the player or the lessons, then whatever the author wrote.
-function MediaPage({ item, footer, children }) {
-  const blocks = useBlocks(item);
-  return (
-    <View style={{ flex: 1, backgroundColor: colors.card }}>
-      <Screen>
-        <ItemHeading item={item} withCover={item.kind === 'course'} />
-        {children}
-        <View>
-          {blocks.map((_, index) => (
-            <Block key={index} blocks={blocks} index={index} />
-          ))}
-        </View>
-        <ItemActions item={item} />
-        <InformationNotice />
-        {footer}
-      </Screen>
-    </View>
-  );
-}
+import { MediaPage } from './MediaPage';
+import { Reader } from './Reader';
 
 // `startAt` overrides the saved place, for a link to the spot that a question was about.
-export function ItemView({ item, courseId, startAt }) {
+// With `isCard`, `item` is only a video's card, which is enough to start loading its picture.
+export const ItemView = memo(function ItemView({ item, isCard, courseId, startAt }) {
   const { progress, report, flush } = useProgress(item);
   const playingAt = useRef(null);
+  const isVideo = item.kind === 'video';
+  const [headStart, endHeadStart] = useHeadStart(isVideo);
+  // Deferred, so that the rest is drawn in slices, between which the video's events get through.
+  const pictureOnly = useDeferredValue(isCard || headStart) || isCard;
   useEffect(() => {
+    if (pictureOnly) return;
     report({});
-    flush();
-  }, [report, flush]);
+    // Refetching the lists now would take the link from the video. Leaving does it.
+    flush({ quiet: isVideo });
+  }, [pictureOnly, isVideo, report, flush]);
 
   const askAt = useAskAuthor(item);
   const ask = askAt && (() => askAt(playingAt.current ?? progress.position));
@@ -52,16 +35,18 @@ export function ItemView({ item, courseId, startAt }) {
       </MediaPage>
     );
   }
-  if (item.kind === 'video') {
+  if (isVideo) {
     const save = (update) => {
       report(update);
       flush({ quiet: true });
     };
     return (
-      <MediaPage item={item} footer={footer}>
+      <MediaPage item={item} footer={footer} topOnly={pictureOnly}>
         <VideoLesson
           item={{ ...item, progress }}
           startAt={startAt}
+          pictureOnly={pictureOnly}
+          onFirstFrame={endHeadStart}
           onProgress={save}
           onPosition={(second) => (playingAt.current = second)}
         />
@@ -79,4 +64,4 @@ export function ItemView({ item, courseId, startAt }) {
       footer={footer}
     />
   );
-}
+});

@@ -25,8 +25,9 @@ export function useLearn() {
   };
   const feed = useInfiniteQuery(feedQuery(filters));
   const unreachable = Boolean(filters.saved) && (feed.isPaused || feed.isError);
-  const copies = useQuery({ ...copiesQuery(), enabled: unreachable }).data;
-  useQuery(syncCopiesQuery());
+  // Neither may redraw the whole feed each time that an item is opened above it.
+  const copies = useQuery({ ...copiesQuery(), subscribed: unreachable }).data;
+  useQuery({ ...syncCopiesQuery(), notifyOnChangeProps: [] });
   useRefusedProgressCleanUp();
 
   function choose(change) {

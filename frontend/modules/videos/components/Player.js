@@ -13,7 +13,7 @@ import { Picture, Trouble } from './Picture';
 // Android's default makes a faster or slower voice higher or lower too.
 const keepPitch = (player) => (player.preservesPitch = true);
 
-export function Player({ item, playback, settings }) {
+export function Player({ item, playback, settings, pictureOnly, onFirstFrame }) {
   const { width, height } = item.video;
   const source = useStore(playback.store, (state) => state.source);
   const player = useVideoPlayer(source, keepPitch);
@@ -28,6 +28,7 @@ export function Player({ item, playback, settings }) {
       contentFit="contain"
       playsInline
       surfaceType="textureView"
+      onFirstFrameRender={onFirstFrame}
       style={styles.video}
     />,
   );
@@ -47,12 +48,14 @@ export function Player({ item, playback, settings }) {
         <View style={{ width: '100%', aspectRatio: width / height, maxHeight }}>
           {!full && picture}
         </View>
-        {settings.captions && item.cues.length > 0 && <CaptionStrip {...shared} />}
+        {!pictureOnly && settings.captions && item.cues.length > 0 && <CaptionStrip {...shared} />}
       </View>
-      <View style={styles.controls}>
-        {!full && <Trouble playback={playback} />}
-        <Controls {...shared} onToggleFull={() => setFull(true)} />
-      </View>
+      {!pictureOnly && (
+        <View style={styles.controls}>
+          {!full && <Trouble playback={playback} />}
+          <Controls {...shared} onToggleFull={() => setFull(true)} />
+        </View>
+      )}
       {full && (
         <FullScreenPlayer {...shared} title={item.title} wide={width > height} onClose={leaveFull}>
           {picture}

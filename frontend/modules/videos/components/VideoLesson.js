@@ -9,6 +9,7 @@ import { Transcript } from './Transcript';
 // `item` is the reply of GET /content/:id. It resumes from `item.progress`, or from `startAt`.
 // `onProgress({position, watched})` is called when there is something to save; `watched` holds
 // all that was played since the lesson was opened. `onPosition(second)` follows the video.
+// `pictureOnly` leaves out the rest and needs only the item's card. `onFirstFrame()` is optional.
 export function VideoLesson(props) {
   const { video } = props.item;
   if (video?.state === 'ready') return <ReadyLesson key={video.key} {...props} />;
@@ -17,14 +18,20 @@ export function VideoLesson(props) {
   return <Notice icon="videocam-off" message={message} />;
 }
 
-function ReadyLesson({ item, ...props }) {
+function ReadyLesson({ item, pictureOnly, onFirstFrame, ...props }) {
   const settings = usePlayerSettings();
   const playback = usePlayback({ item, speed: settings.speed, ...props });
   return (
     <Stack gap="lg">
-      <Player item={item} playback={playback} settings={settings} />
-      {item.cues.length > 0 && <Transcript cues={item.cues} playback={playback} />}
-      <DownloadCard item={item} />
+      <Player
+        item={item}
+        playback={playback}
+        settings={settings}
+        pictureOnly={pictureOnly}
+        onFirstFrame={onFirstFrame}
+      />
+      {!pictureOnly && item.cues.length > 0 && <Transcript cues={item.cues} playback={playback} />}
+      {!pictureOnly && <DownloadCard item={item} />}
     </Stack>
   );
 }

@@ -5,13 +5,12 @@ import { resumeSecond } from '../../../../domain/playback.js';
 import { createPlayback } from '../playback';
 
 export function usePlayback({ item, startAt, speed, onProgress, onPosition }) {
-  const { key: videoKey, durationSeconds: duration } = item.video;
+  const duration = item.video.durationSeconds;
   const start = Math.min(startAt ?? resumeSecond(item.progress, duration), duration);
   const latestOnProgress = useRef(onProgress);
   const [playback] = useState(() =>
     createPlayback({
-      videoKey,
-      duration,
+      video: item.video,
       start,
       onProgress: (progress) => latestOnProgress.current?.(progress),
     }),
