@@ -20,6 +20,13 @@
       #root {
         display: flex;
       }
+      #starting {
+        margin: auto;
+        color: #1b4d3e;
+        font-size: 1.0625rem;
+        line-height: 1.4;
+        text-align: center;
+      }
       :where(:focus-visible) {
         outline: 3px solid #1b4d3e;
         outline-offset: 2px;
@@ -28,6 +35,6 @@
   </head>
   <body>
     <noscript>Kidney Care needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="starting" role="status">Kidney Care is loading…</p></div>
   </body>
 </html>
