@@ -48,6 +48,14 @@ test('the doctor’s lesson on an alert shows on Health, once on Trends and not 
   await expect(lessons).toHaveCount(0);
 });
 
+test('each box of a blood pressure has its own message', async ({ open }) => {
+  const page = await open(await people.patient());
+  await logReading(page, 'blood pressure', { Systolic: '270' });
+  await expect(page.getByRole('alert')).toHaveText(
+    /^Systolic must be.*\sDiastolic: Enter a number/,
+  );
+});
+
 test('one “Try again” reloads every card that failed', async ({ open }) => {
   const page = await open(await people.patient(), '/me');
   const reads = ({ pathname }) => ['/vitals/latest', '/medications'].includes(pathname);

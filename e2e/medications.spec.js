@@ -1,17 +1,12 @@
 import { boundPair } from '../testing/criticalValues.js';
-import { daysFromNow, tacrolimus } from '../testing/dailyCare.js';
+import { dueNow, tacrolimus } from '../testing/dailyCare.js';
 import { addLabReport } from '../testing/posts.js';
+import { expectNothingClipped, squeeze } from './support/access.js';
 import { answerDialog, button, choose, expect, field, people, test, text } from './support/app.js';
 import { openLive } from './support/liveFeed.js';
 
 const row = (page, name) => page.getByRole('button', { name });
 const current = async (patient) => (await patient.must.get('/medications?active=true')).items;
-
-// A dose that is due at once, whatever the time of the test.
-function dueNow() {
-  const time = new Date().toTimeString().slice(0, 5);
-  return tacrolimus({ frequency: 'qd', times: [time], startDate: daysFromNow(0) });
-}
 
 test('an edit that another overtook says what changed, and can be started again', async ({
   open,
@@ -67,6 +62,8 @@ test('a dose logged by mistake is undone, offline too', async ({ open }) => {
   await page.context().setOffline(false);
   await expect.poll(logged).toEqual(['skipped']);
   await expect(text(page, 'Skipped, logged at')).toBeVisible();
+  await squeeze(page);
+  await expectNothingClipped(page);
 });
 
 test('an order takes over the patient’s entry, with the dose already taken', async ({ open }) => {
@@ -99,7 +96,7 @@ test('a patient must say that a second row of one drug is meant', async ({ open 
   await choose(page, 'Once daily');
   await field(page, 'Time').fill('20:00');
   await button(page, 'Save').click();
-  await expect(text(page, 'Choose before you save.')).toBeVisible();
+  await expect(text(page, 'If you mean this, tap the button above.')).toBeVisible();
   expect(await current(patient)).toHaveLength(1);
 
   await choose(page, 'Take this as well');

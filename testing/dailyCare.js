@@ -26,3 +26,9 @@ export const clinicSession = (overrides) => ({
   location: 'Kidney clinic, room 4',
   ...overrides,
 });
+
+// A medicine whose dose is due at once, whatever the time of the test.
+export function dueNow(overrides) {
+  const time = new Date().toTimeString().slice(0, 5);
+  return tacrolimus({ frequency: 'qd', times: [time], startDate: daysFromNow(0), ...overrides });
+}

@@ -10,9 +10,11 @@ export async function expectAccessible(page) {
   expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
 
+export const SMALL_PHONE = { width: 320, height: 640 };
+
 // The hardest case that we promise: 320 px wide with the browser's text size doubled.
 export async function squeeze(page) {
-  await page.setViewportSize({ width: 320, height: 640 });
+  await page.setViewportSize(SMALL_PHONE);
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
 }
 
@@ -37,3 +39,23 @@ function clippedTexts() {
 
 export const expectNothingClipped = (page) =>
   expect.poll(() => page.evaluate(clippedTexts)).toEqual([]);
+
+// Numbers, and words of ordinary length, that a narrow box has split across two lines.
+function brokenWords() {
+  const broken = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const node = texts.currentNode;
+    for (const { 0: word, index } of node.data.matchAll(
+      /(?<!\S)([A-Za-z]{2,11}|[\d./]{2,7})(?!\S)/g,
+    )) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+    }
+  }
+  return broken;
+}
+
+export const expectWordsWhole = (page) => expect.poll(() => page.evaluate(brokenWords)).toEqual([]);

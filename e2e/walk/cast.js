@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { publishItem } from '../../testing/content.js';
 import { boundPair, daysAgo, highPressure } from '../../testing/criticalValues.js';
-import { biopsy, clinicSession, tacrolimus } from '../../testing/dailyCare.js';
+import { biopsy, clinicSession, dueNow, tacrolimus } from '../../testing/dailyCare.js';
 import { addReport, labItem } from '../../testing/labs.js';
 import { answer, ask, consult, report, say } from '../../testing/posts.js';
 import { bp, vital } from '../../testing/readings.js';
@@ -28,6 +28,7 @@ async function addRecord(patient, doctor) {
   const ownTest = { name: '抗中性粒细胞胞浆抗体', value: 12.5, unit: 'RU/mL' };
   const items = [labItem('potassium', 6.7), labItem('creatinine', 236), ownTest];
   const ownMedicine = tacrolimus({ name: 'Hydrochlorothiazide', dose: 12.5, unit: 'micrograms' });
+  await must.post('/medications', dueNow({ name: '碳酸氢钠片' }));
   return {
     reading: await must.post('/vitals', highPressure({ note: NOTE })),
     labReport: await addReport(patient, 0, items, {

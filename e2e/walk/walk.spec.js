@@ -1,4 +1,10 @@
-import { expectAccessible, expectNothingClipped, squeeze } from '../support/access.js';
+import {
+  expectAccessible,
+  expectNothingClipped,
+  expectWordsWhole,
+  SMALL_PHONE,
+  squeeze,
+} from '../support/access.js';
 import { button, expect, people, test } from '../support/app.js';
 import { makeCast } from './cast.js';
 import { addressOf, webRoutes } from './routes.js';
@@ -19,7 +25,10 @@ async function inspect(page) {
   await expect(button(page, 'Try again')).toHaveCount(0);
   await expectNothingClipped(page);
   await expectAccessible(page);
+  await page.setViewportSize(SMALL_PHONE);
+  await expectWordsWhole(page);
   await squeeze(page);
+  await expectWordsWhole(page);
   await expectNothingClipped(page);
   await expectAccessible(page);
 }

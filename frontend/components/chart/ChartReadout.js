@@ -16,7 +16,7 @@ export function ChartReadout({ value, when, critical, onEarlier, onLater }) {
         onPress={onEarlier}
       />
       <View testID="chart-readout" aria-live="polite" style={styles.middle}>
-        <Text variant="figure" center>
+        <Text variant="strong" center>
           {value}
         </Text>
         <Text variant="muted" center>

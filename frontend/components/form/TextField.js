@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { Field } from './Field';
 import { InputBox } from './InputBox';
 
+// With `errorApart`, the caller shows the message.
 export function TextField({
   form,
   name,
@@ -10,6 +11,7 @@ export function TextField({
   fieldStyle,
   onChangeText,
   inputRef,
+  errorApart,
   ...input
 }) {
   const {
@@ -17,7 +19,12 @@ export function TextField({
     fieldState: { error },
   } = useController({ control: form.control, name });
   return (
-    <Field label={label} hint={hint} error={error?.message} style={fieldStyle}>
+    <Field
+      label={label}
+      hint={hint}
+      error={errorApart ? undefined : error?.message}
+      style={fieldStyle}
+    >
       <InputBox
         aria-label={label}
         ref={(box) => {

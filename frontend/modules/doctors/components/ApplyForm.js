@@ -34,7 +34,6 @@ export function ApplyForm({ doctor }) {
         label="Message (optional)"
         hint="For example, when you last saw this doctor."
         multiline
-        autoFocus
         maxLength={APPLICATION_MESSAGE_LIMIT}
       />
       <SubmitButton form={form} icon="send" label="Send application" />

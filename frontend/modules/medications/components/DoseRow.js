@@ -8,6 +8,7 @@ import { OutboxStatus } from '../../../components/OutboxStatus';
 import { Text } from '../../../components/Text';
 import { formatTime, today } from '../../../services/dates';
 import { logDose, unlogDose } from '../../../services/medications';
+import { space } from '../../../theme';
 
 const UNLOGGED = {
   due: { tone: 'advisory', icon: 'alarm', label: 'Due now' },
@@ -27,11 +28,12 @@ function Logged({ dose, about }) {
   const { word, ...look } = LOGGED[dose.state];
   return (
     <Row wrap spread>
-      <Row>
+      <Row style={{ maxWidth: '100%' }}>
         <Badge {...look} label={`${word}, logged at ${formatTime(dose.log.loggedAt)}`} />
       </Row>
       <ActionButton
         variant="text"
+        icon="undo"
         label="Undo"
         aria-label={`Undo: ${about}`}
         ask={{ title: 'Undo this entry?', message: `${about} will show as not logged.` }}
@@ -48,6 +50,7 @@ function Choices({ dose, about }) {
       icon={icon}
       label={label}
       aria-label={`${label}: ${about}`}
+      style={{ paddingHorizontal: space.xs }}
       action={() => logDose(dose, state)}
     />
   );

@@ -87,7 +87,12 @@ export function useMedicationForm({ existing, replaced, patientId }) {
     validate: (values) => ({
       ...problemsOf(values),
       ...(overlapsOf(values).length > 0 &&
-        !values.overlap && { overlap: 'Choose before you save.' }),
+        !values.overlap && {
+          overlap:
+            replaceableOf(values).length > 0
+              ? 'Choose before you save.'
+              : 'If you mean this, tap the button above. If not, go back.',
+        }),
     }),
     async save(values) {
       requireConnection('Saving a medicine');

@@ -75,6 +75,7 @@ export function TodayCard() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: space.xs / 2 },
-  value: { ...textSize(28, 1.2), fontWeight: '700', color: colors.primary },
+  tile: { flexGrow: 1, gap: space.xs / 2, paddingHorizontal: space.sm },
+  // As large as lets 190/100 fit one line on the smallest phone.
+  value: { ...textSize(25, 1.2), fontWeight: '700', color: colors.primary },
 });

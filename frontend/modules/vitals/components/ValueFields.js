@@ -1,11 +1,23 @@
 import { useRef } from 'react';
 import { readWholeNumber } from '../../../../domain/numbers';
 import { VITALS } from '../../../../domain/vitals';
+import { Field } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
 import { Grid } from '../../../components/Layout';
 import { HINTS } from '../looks';
 
 const [SYSTOLIC, DIASTOLIC] = VITALS.bp.fields;
+
+// Across the card, since half of it is too narrow for a sentence. Each names its box.
+function pressureErrors(errors) {
+  return VITALS.bp.fields
+    .filter(({ name }) => errors[name])
+    .map(({ name, label }) => {
+      const { message } = errors[name];
+      return message.startsWith(label) ? message : `${label}: ${message}`;
+    })
+    .join('\n');
+}
 
 export function ValueFields({ form, type, autoFocus }) {
   const { label, unit, decimals } = VITALS[type];
@@ -40,25 +52,29 @@ export function ValueFields({ form, type, autoFocus }) {
   }
 
   return (
-    <Grid minWidth={120}>
-      <TextField
-        {...shared}
-        name={SYSTOLIC.name}
-        label={SYSTOLIC.label}
-        hint={HINTS.systolic}
-        autoFocus={autoFocus}
-        submitBehavior="submit"
-        onChangeText={moveOnWhenComplete}
-        onSubmitEditing={() => diastolicBox.current.focus()}
-      />
-      <TextField
-        {...shared}
-        name={DIASTOLIC.name}
-        inputRef={diastolicBox}
-        label={DIASTOLIC.label}
-        hint={HINTS.diastolic}
-        onSubmitEditing={submit}
-      />
-    </Grid>
+    <Field error={pressureErrors(form.formState.errors)}>
+      <Grid minWidth={120}>
+        <TextField
+          {...shared}
+          errorApart
+          name={SYSTOLIC.name}
+          label={SYSTOLIC.label}
+          hint={HINTS.systolic}
+          autoFocus={autoFocus}
+          submitBehavior="submit"
+          onChangeText={moveOnWhenComplete}
+          onSubmitEditing={() => diastolicBox.current.focus()}
+        />
+        <TextField
+          {...shared}
+          errorApart
+          name={DIASTOLIC.name}
+          inputRef={diastolicBox}
+          label={DIASTOLIC.label}
+          hint={HINTS.diastolic}
+          onSubmitEditing={submit}
+        />
+      </Grid>
+    </Field>
   );
 }
