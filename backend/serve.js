@@ -1,6 +1,7 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import { buildApp } from './app.js';
 import { isDiskFull } from './database/failures.js';
+import { moderatorIds } from './modules/accounts/queries.js';
 import { StartError } from './settings.js';
 
 const SHUTDOWN_GRACE_MS = 5000;
@@ -15,6 +16,22 @@ function checkDataDir({ dataDir }) {
   }
 }
 
+// A moderator cannot open an alert, so these patients' alerts would reach nobody.
+async function checkModerators({ db, settings }) {
+  const ids = await moderatorIds(db, settings);
+  if (ids.length === 0) return;
+  const adviser = await db
+    .selectFrom('patientProfiles')
+    .innerJoin('users', 'users.id', 'adviserDoctorId')
+    .select(['email', 'phone'])
+    .where('adviserDoctorId', 'in', ids)
+    .executeTakeFirst();
+  if (!adviser) return;
+  throw new StartError(
+    `MODERATORS lists ${adviser.email ?? adviser.phone}, who supervises patients and would no longer see their alerts. Give them a second address to moderate with.`,
+  );
+}
+
 // Whatever was acknowledged is already committed, so this loses nothing.
 function abandon() {
   console.error('Stopped without waiting any longer for the database or a relay.');
@@ -27,6 +44,7 @@ export async function serve(settings) {
   for (const log of [process.stdout, process.stderr]) log.on('error', () => {});
   checkDataDir(settings);
   const app = await buildApp(settings);
+  await checkModerators(app);
   const url = await app.listen({ host: settings.host, port: settings.port }).catch((error) => {
     if (!error.syscall) throw error;
     const place = `${settings.host}:${settings.port}`;

@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import Database from 'better-sqlite3';
 import { clientFor, TINY_PNG } from '../../testing/client.js';
+import { boundPair } from '../../testing/criticalValues.js';
 import { peopleOn } from '../../testing/people.js';
 import { bp } from '../../testing/readings.js';
 import { startServerProcess, tempFolder } from '../../testing/serverProcess.js';
@@ -61,6 +62,14 @@ test('a DATA_DIR that is a file, or holds a broken database, stops the start', a
   writeFileSync(join(broken, SQLITE_FILE), 'This is no database. '.repeat(100));
   await assertStops([], { DATA_DIR: join(broken, SQLITE_FILE) }, 'DATA_DIR');
   await assertStops([], { DATA_DIR: broken }, 'not a database.*DATA_DIR');
+});
+
+test('a supervising doctor among the MODERATORS stops the start', async (t) => {
+  const DATA_DIR = tempFolder();
+  t.after(() => rmSync(DATA_DIR, { recursive: true }));
+  const server = await startServerProcess({ env: { DATA_DIR } });
+  const { doctor } = await boundPair(peopleOn(server)).finally(server.stop);
+  await assertStops([], { DATA_DIR, MODERATORS: doctor.identity }, 'supervises patients');
 });
 
 test('a read-only or full DATA_DIR stops the start', { skip: cannotMount }, async (t) => {
