@@ -23,6 +23,14 @@ if (Platform.OS === 'ios') {
     });
   });
 } else {
+  // Android ignores `userInterfaceStyle` unless expo-system-ui is installed.
+  test('Android stays light when the phone is in dark mode', () => {
+    expect(resolvedConfig().strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
+      _: 'light',
+    });
+  });
+
   test('Android asks for exact alarms and the camera, and not for storage or the microphone', () => {
     const asked = resolvedConfig()
       .manifest.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove')
