@@ -135,3 +135,19 @@ test('the adviser’s chart is read-only and takes in a new reading live', async
   await patient.must.post('/vitals', bp(130, 84));
   await expect(page.getByTestId('chart-point-0')).toHaveCount(3);
 });
+
+test('a form that was left open overnight gives the reading the time of its save', async ({
+  open,
+}) => {
+  const patient = await people.patient();
+  const page = await open(patient, '/health');
+  await page.clock.setSystemTime(new Date(hoursAgo(14)));
+  await button(page, 'Add weight').click();
+  await field(page, 'Weight').waitFor();
+  await page.clock.setSystemTime(new Date());
+  await field(page, 'Weight').fill('70');
+  await button(page, 'Save reading').click();
+  await expect.poll(() => storedReadings(patient)).toHaveLength(1);
+  const [{ measuredAt }] = await storedReadings(patient);
+  expect(Date.parse(measuredAt)).toBeGreaterThan(Date.parse(hoursAgo(1)));
+});

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { SEEK_CARE } from '../../../../domain/alerts';
 import { VITALS } from '../../../../domain/vitals';
 import { ActionButton } from '../../../components/ActionButton';
@@ -36,9 +35,7 @@ function Warning({ assessment, unsaved }) {
 
 export function VitalForm({ type, existing }) {
   const go = useGo();
-  const { form, assessment } = useVitalForm(type, existing);
-  // Folded away for a new reading, so that Save stays above the keyboard.
-  const [unfolded, setUnfolded] = useState(Boolean(existing));
+  const { form, unfolded, unfold, assessment } = useVitalForm(type, existing);
   const { label, unit } = VITALS[type];
   const refusal = existing?.entry?.error;
 
@@ -72,7 +69,7 @@ export function VitalForm({ type, existing }) {
           variant="text"
           icon="schedule"
           label="Change the time or add a note"
-          onPress={() => setUnfolded(true)}
+          onPress={unfold}
         />
       )}
       {existing && !refusal && (

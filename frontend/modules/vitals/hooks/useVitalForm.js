@@ -30,14 +30,19 @@ function instantOf({ date, time }, start) {
   return date && time ? parseISO(`${date}T${time}`).toJSON() : null;
 }
 
+const thisMoment = () => new Date().toISOString();
+
 export function useVitalForm(type, existing) {
   const go = useGo();
   const { patientProfile } = useUser();
-  const [start] = useState(() => existing ?? { id: newId(), measuredAt: new Date().toISOString() });
+  const [start, setStart] = useState(() => existing ?? { id: newId(), measuredAt: thisMoment() });
+  // Folded away for a new reading, so that Save stays above the keyboard.
+  const [unfolded, setUnfolded] = useState(Boolean(existing));
   const known = [...useRecentReadings().readings, ...useReadings(type).readings.filter(counts)];
 
   function read(values) {
-    const measuredAt = instantOf(values, start);
+    // The form may have been open since last night, so a time that is not on show is the present.
+    const measuredAt = unfolded ? instantOf(values, start) : thisMoment();
     // A time that the server gave may be a little ahead of this phone's clock.
     const now = measuredAt === start.measuredAt && !isRefused(start) ? Infinity : Date.now();
     const { reading, fields } = readVitalForm({ ...values, type, measuredAt }, now);
@@ -63,7 +68,14 @@ export function useVitalForm(type, existing) {
   });
   useLeaveGuard(form.hasUnsaved);
 
+  function unfold() {
+    const fresh = { ...start, measuredAt: thisMoment() };
+    for (const name of ['date', 'time']) form.setValue(name, textOf(fresh)[name]);
+    setStart(fresh);
+    setUnfolded(true);
+  }
+
   const { reading, fields } = read(useWatch({ control: form.control }));
   const hasNumbers = VITALS[type].fields.every(({ name }) => !fields[name]);
-  return { form, assessment: hasNumbers ? assess(reading) : null };
+  return { form, unfolded, unfold, assessment: hasNumbers ? assess(reading) : null };
 }
