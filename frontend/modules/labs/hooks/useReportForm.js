@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { readLabReport } from '../../../../domain/labReport.js';
+import { useCreateOnce } from '../../../hooks/useCreateOnce';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useGo } from '../../../navigation/useGo';
@@ -19,17 +20,16 @@ export function useReportForm(stored) {
   const go = useGo();
   const [id] = useState(() => stored?.id ?? newId());
   const [question, setQuestion] = useState(null);
-  const triedBefore = useRef(false);
+  const createOnce = useCreateOnce();
 
   async function save(values) {
     requireConnection('Saving a lab report');
     const report = { ...read(values).report, attachmentKeys: await uploadAll(values.attachments) };
     if (stored) return editLabReport(id, report);
-    // A try that timed out may have been stored, and a repeat would ignore what has changed since.
-    const isRepeat = triedBefore.current;
-    triedBefore.current = true;
-    const saved = await addLabReport({ ...report, id });
-    return isRepeat ? editLabReport(id, report) : saved;
+    return createOnce(
+      () => addLabReport({ ...report, id }),
+      () => editLabReport(id, report),
+    );
   }
 
   const form = useSaveForm({

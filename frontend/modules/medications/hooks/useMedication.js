@@ -10,6 +10,8 @@ export function useMedication(id) {
   return useQuery({
     ...medicationQuery(id),
     initialData: itemsOf(listed).find((medication) => medication.id === id),
+    // A copy from an earlier visit could show an older dose than the list does.
+    gcTime: 0,
     meta: { keep: false },
   });
 }

@@ -7,6 +7,7 @@ import {
   validateMedication,
 } from '../../../../domain/medications.js';
 import { formatNumber, readDecimal } from '../../../../domain/numbers.js';
+import { useCreateOnce } from '../../../hooks/useCreateOnce';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useGo } from '../../../navigation/useGo';
@@ -59,6 +60,7 @@ function problemsOf(values) {
 export function useMedicationForm({ existing, replaced, patientId }) {
   const go = useGo();
   const [id] = useState(newId);
+  const createOnce = useCreateOnce();
   // The version that the form was filled from, so that a change made meanwhile is not overwritten.
   const [base, setBase] = useState(existing);
   const { medications = [] } = useCurrentMedications(patientId);
@@ -99,7 +101,10 @@ export function useMedicationForm({ existing, replaced, patientId }) {
       if (existing) return saveEdit(values);
       const replacing = values.overlap === 'replace' ? replaceableOf(values) : [];
       const replacesIds = replacing.map((other) => other.id);
-      return addMedication({ ...toMedication(values), id, patientId, replacesIds });
+      return createOnce(
+        () => addMedication({ ...toMedication(values), id, patientId, replacesIds }),
+        (stored) => editMedication(stored, toMedication(values)),
+      );
     },
     onSaved({ reminderOn }) {
       if (reminderOn && !patientId) askNotificationPermission();
