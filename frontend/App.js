@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
 import { Session } from './navigation/Session';
 import { SignInScreen } from './screens/SignInScreen';
-import { restoreSession, useSession } from './services/session';
+import { followStoredSession, restoreSession, useSession } from './services/session';
 import { colors } from './theme';
 
 export function App() {
@@ -13,6 +13,7 @@ export function App() {
   const signedInId = useSession((session) => session.token && session.user.id);
   useEffect(() => {
     restoreSession();
+    return followStoredSession();
   }, []);
 
   return (

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -11,6 +12,8 @@ export const confirm = (question) =>
 
 export function ConfirmDialog() {
   const { question } = useQuestion();
+  // A question left open when a session ends must not be put to the next account.
+  useEffect(() => () => useQuestion.setState({ question: null }), []);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, resolve } = question;
   function answer(confirmed) {

@@ -1,11 +1,10 @@
-import { retryFailedReads } from '../services/queries';
+import { isGone, retryFailedReads } from '../services/queries';
 import { Button } from './Button';
 import { EmptyState, Loading } from './EmptyState';
 import { Notice } from './Notice';
 
 // A copy that the server has since refused must not stay on show.
-export const readableData = (query) =>
-  [403, 404].includes(query.error?.status) ? undefined : query.data;
+export const readableData = (query) => (isGone(query.error) ? undefined : query.data);
 
 // Draws a query's loading, offline and error states, and `children(data)` once there is data.
 export function QueryState({ query, children }) {

@@ -1,8 +1,6 @@
-import { Image } from 'expo-image';
 import { getCalendars } from 'expo-localization';
 import { api } from './api';
-import { wipeUserData } from './deviceData';
-import { clearNotifications } from './localNotifications';
+import { clearTraces, wipeUserData } from './deviceData';
 import { outboxStorage } from './outboxStorage';
 import { change, oneQuery, refresh } from './queries';
 import { currentUser, endSession, rememberUser } from './session';
@@ -32,9 +30,8 @@ export async function leaveDevice({ accountDeleted = false } = {}) {
   const { id } = currentUser();
   await endSession();
   await Promise.all([
-    clearNotifications(),
+    clearTraces(),
     wipeUserData(),
-    Image.clearDiskCache(),
     accountDeleted && outboxStorage(id).removeAll(),
   ]);
 }

@@ -41,7 +41,11 @@ api.interceptors.request.use(
 );
 
 api.interceptors.response.use(
-  (response) => response.data,
+  ({ data }) => {
+    // Our replies are JSON or files. Text with a 200 is a Wi-Fi sign-in page, and saved nothing.
+    if (typeof data === 'string') throw new ApiError({});
+    return data;
+  },
   (error) => {
     if (axios.isCancel(error)) throw error;
     const sentToken = error.config?.headers.Authorization;

@@ -2,7 +2,8 @@ import { showNotification } from './localNotifications';
 import { fetchLatestNotifications } from './notifications';
 import { flushOutbox } from './outbox';
 import { pushChannel } from './pushChannel';
-import { forgetPatient, refresh } from './queries';
+import { forgetClosedScreens, forgetPatient, refresh } from './queries';
+import { currentUser } from './session';
 
 const GATHER_MS = 50;
 const MOST_ANNOUNCED_AT_CATCH_UP = 5;
@@ -11,9 +12,12 @@ const MOST_ANNOUNCED_AT_CATCH_UP = 5;
 export function followLiveUpdates() {
   const announced = new Set();
   const stale = new Set();
-  // Null at first: what was waiting at start is on the screen that the user has just opened.
+  const startedAt = new Date().toISOString();
   let known = null;
   let timer = null;
+
+  // What was waiting at start is on the screen that the user has just opened.
+  const isNews = ({ id, createdAt }) => (known ? !known.has(id) : createdAt > startedAt);
 
   function announce({ id, kind, title, link }) {
     // The device rings its own dose reminders, and a second ring could mean a second dose.
@@ -43,11 +47,11 @@ export function followLiveUpdates() {
 
   async function catchUp() {
     flushOutbox();
+    // A binding may have ended while the link was down.
+    if (currentUser().role === 'doctor') forgetClosedScreens();
     refresh();
     const { items } = await fetchLatestNotifications();
-    const missed = items.filter(
-      ({ id, readAt }) => !readAt && !announced.has(id) && known && !known.has(id),
-    );
+    const missed = items.filter((each) => !each.readAt && !announced.has(each.id) && isNews(each));
     known = new Set(items.map(({ id }) => id));
     const alertsFirst = missed.sort((a, b) => (b.kind === 'alert') - (a.kind === 'alert'));
     alertsFirst.slice(0, MOST_ANNOUNCED_AT_CATCH_UP).forEach(announce);

@@ -4,8 +4,9 @@ import { api } from './api';
 import { backoffDelay } from './backoff';
 import { isOnline } from './connection';
 import { newId } from './ids';
+import { inTurnWithOtherTabs } from './otherTabs';
 import { outboxStorage } from './outboxStorage';
-import { refresh, resourcesOf } from './queries';
+import { refresh, resourcesOf, whenRefetched } from './queries';
 import { useSession } from './session';
 
 // An entry is "pending", "failed" (refused, with `error`) or "sent" (with `reply`, until lists catch up).
@@ -18,13 +19,22 @@ const entries = () => useOutboxStore.getState().entries;
 const setEntries = (list) =>
   useOutboxStore.setState({ entries: list.sort((a, b) => a.order - b.order) });
 const put = (entry) => setEntries([...entries().filter(({ id }) => id !== entry.id), entry]);
+const drop = (id) => setEntries(entries().filter((entry) => entry.id !== id));
 const request = ({ method, url, data }) => api.request({ method, url, data });
 
 let open = null;
 
+function followOtherTab(id, stored) {
+  const held = entries().find((entry) => entry.id === id);
+  if (stored) put(stored);
+  else if (held?.state === 'pending') put({ ...held, state: 'sent' });
+  else if (held?.state === 'failed') drop(id);
+  flushOutbox();
+}
+
 // Loads a user's entries and starts to send them. Returns the function that closes the outbox.
 export function openOutbox(userId) {
-  const box = { userId, storage: outboxStorage(userId), lanes: {} };
+  const box = { userId, storage: outboxStorage(userId), lanes: {}, lastOrder: 0 };
   open = box;
   box.loaded = box.storage
     .readAll()
@@ -35,7 +45,9 @@ export function openOutbox(userId) {
       setEntries(stored.entries);
       flushOutbox();
     });
+  const stopWatching = box.storage.watch(followOtherTab);
   return () => {
+    stopWatching();
     Object.values(box.lanes).forEach(({ timer }) => clearTimeout(timer));
     open = null;
     useOutboxStore.setState({ entries: [], unreadable: 0 });
@@ -47,7 +59,7 @@ export function openOutbox(userId) {
 export async function enqueue({ lane, method, url, data, alsoRefresh, meta, replaces, quiet }) {
   const box = open;
   await box.loaded;
-  const order = Math.max(Date.now(), (box.lastOrder ?? entries().at(-1)?.order ?? 0) + 1);
+  const order = Math.max(Date.now(), box.lastOrder + 1, (entries().at(-1)?.order ?? 0) + 1);
   box.lastOrder = order;
   const resources = quiet ? [] : resourcesOf(url, alsoRefresh);
   const entry = {
@@ -78,7 +90,7 @@ export async function enqueue({ lane, method, url, data, alsoRefresh, meta, repl
 
 export async function discard(id) {
   await open.storage.remove(id);
-  setEntries(entries().filter((entry) => entry.id !== id));
+  drop(id);
 }
 
 export function flushOutbox() {
@@ -108,6 +120,15 @@ async function send(box, entry) {
   await (outcome.state === 'sent' ? box.storage.remove(entry.id) : box.storage.write(outcome));
 }
 
+// Dropped any sooner, a reading and its banner would vanish when the link fails just after a send.
+async function retire(sent) {
+  if (sent.length === 0) return;
+  const resources = sent.flatMap((entry) => entry.resources);
+  await refresh(resources);
+  await whenRefetched(resources);
+  setEntries(entries().filter((entry) => !sent.includes(entry)));
+}
+
 async function drain(box, name) {
   const lane = (box.lanes[name] ??= { failures: 0 });
   if (lane.busy) return;
@@ -115,9 +136,11 @@ async function drain(box, name) {
   clearTimeout(lane.timer);
   const inLane = (state) =>
     entries().filter((entry) => entry.lane === name && entry.state === state);
+  const next = () => maySend(box) && inLane('pending')[0];
   try {
-    while (maySend(box) && inLane('pending').length > 0) {
-      await send(box, inLane('pending')[0]);
+    while (next()) {
+      // Another tab may have sent it during the wait.
+      await inTurnWithOtherTabs(`outbox:${name}`, () => next() && send(box, next()));
       lane.failures = 0;
     }
   } catch {
@@ -126,8 +149,5 @@ async function drain(box, name) {
   }
   lane.busy = false;
 
-  const sent = inLane('sent');
-  if (sent.length === 0) return;
-  await refresh(sent.flatMap((entry) => entry.resources));
-  setEntries(entries().filter((entry) => !sent.includes(entry)));
+  if (open === box) await retire(inLane('sent'));
 }

@@ -1,16 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onOtherTabWrite } from './otherTabs';
 import { keysStartingWith } from './userStorage';
 
 const FORMAT = 1;
 
-async function readEntry(key) {
+function parseEntry(text) {
   try {
-    const entry = JSON.parse(await AsyncStorage.getItem(key));
+    const entry = JSON.parse(text);
     return entry.format === FORMAT && entry.lane && entry.url ? entry : null;
   } catch {
     return null;
   }
 }
+
+const readEntry = (key) => AsyncStorage.getItem(key).then(parseEntry, () => null);
 
 // One key per entry: a damaged one spoils no other and is never written over.
 export function outboxStorage(userId) {
@@ -24,6 +27,12 @@ export function outboxStorage(userId) {
     write: (entry) =>
       AsyncStorage.setItem(prefix + entry.id, JSON.stringify({ ...entry, format: FORMAT })),
     remove: (id) => AsyncStorage.removeItem(prefix + id),
+    // Calls `listener(id, entry)` for another tab's changes, with null for a removal.
+    watch: (listener) =>
+      onOtherTabWrite(
+        (key, text) =>
+          key.startsWith(prefix) && listener(key.slice(prefix.length), parseEntry(text)),
+      ),
     removeAll: async () => AsyncStorage.multiRemove(await keysStartingWith(prefix)),
   };
 }

@@ -1,7 +1,13 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { api } from './api';
 
+export const isGone = (error) => [403, 404].includes(error?.status);
+
 export const queryClient = new QueryClient({
+  // What the server now refuses must not come back on show when a later read fails another way.
+  queryCache: new QueryCache({
+    onError: (error, query) => isGone(error) && query.setState({ data: undefined }),
+  }),
   // Reads stay for the session so that they can be shown offline. A failure offers retry at once.
   defaultOptions: { queries: { gcTime: Infinity, retry: false } },
 });
@@ -33,6 +39,22 @@ export async function refresh(resources) {
   await queryClient.invalidateQueries({ predicate });
 }
 
+// Resolves once every read of these resources that is on screen has come back since `refresh`.
+export function whenRefetched(resources) {
+  const cache = queryClient.getQueryCache();
+  const isBehind = ({ queryKey, state }) =>
+    resources.includes(queryKey[0]) && state.isInvalidated && !isGone(state.error);
+  return new Promise((resolve) => {
+    const unsubscribe = cache.subscribe(check);
+    function check() {
+      if (cache.findAll({ type: 'active', predicate: isBehind }).length > 0) return;
+      unsubscribe();
+      resolve();
+    }
+    check();
+  });
+}
+
 export const resourcesOf = (url, others = []) => [resourceOf(url), ...others];
 
 // A write. Its own resource is refetched afterwards, along with any in `alsoRefresh`.
@@ -47,6 +69,9 @@ export function forgetPatient(patientId) {
     predicate: ({ queryKey, state }) => JSON.stringify([queryKey, state.data]).includes(patientId),
   });
 }
+
+export const forgetClosedScreens = () =>
+  queryClient.removeQueries({ type: 'inactive', fetchStatus: 'idle' });
 
 // Reads on one screen fail together, so one tap retries them all.
 export const retryFailedReads = () =>

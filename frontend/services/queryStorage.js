@@ -8,10 +8,7 @@ const MAX_CHARACTERS = 600_000;
 const SAVE_DELAY_MS = 500;
 
 const worthKeeping = ({ state, queryKey, meta }) =>
-  state.data !== undefined &&
-  !queryKey[2]?.q &&
-  meta?.keep !== false &&
-  ![403, 404].includes(state.error?.status);
+  state.data !== undefined && !queryKey[2]?.q && meta?.keep !== false;
 
 function firstPageOnly(data) {
   return data.pages

@@ -10,6 +10,7 @@ export const useSession = create(() => ({
   token: null,
   user: null,
   expired: false,
+  followsSomeoneElse: false,
 }));
 
 export const useUser = () => useSession((session) => session.user);
@@ -26,6 +27,10 @@ export async function restoreSession() {
   useSession.setState({ restored: true });
 }
 
+// A browser's tabs share one stored session, so they sign in and out together.
+export const followStoredSession = () =>
+  tokenStore.watch((token) => (token ? restoreSession() : useSession.setState({ token: null })));
+
 export async function rememberUser(user) {
   const session = useSession.getState();
   if (!session.token || session.user.id !== user.id) return;
@@ -34,11 +39,13 @@ export async function rememberUser(user) {
 }
 
 export async function startSession({ token, user }) {
+  const before = currentUser();
+  const followsSomeoneElse = Boolean(before) && before.id !== user.id;
   // In this order, a crash part-way never pairs one person's token with another's data.
   await tokenStore.remove();
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
   await tokenStore.write(token);
-  useSession.setState({ token, user, expired: false });
+  useSession.setState({ token, user, expired: false, followsSomeoneElse });
 }
 
 export async function endSession({ expired = false } = {}) {

@@ -8,4 +8,5 @@ export const tokenStore = {
   read: () => SecureStore.getItemAsync(KEY, OPTIONS),
   write: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
   remove: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+  watch: () => () => {},
 };

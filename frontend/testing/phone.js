@@ -13,6 +13,7 @@ export async function resetPhone() {
     online: true,
     linkType: 'wifi',
     socket: null,
+    route: (config, send) => send(config),
     link: null,
     // eslint-disable-next-line no-restricted-globals -- this runs in Node
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -3,7 +3,9 @@ import axios from 'axios';
 import { phone } from '../phone';
 
 const BOUNDARY = 'stand-in-phone-boundary';
-const overHttp = axios.getAdapter('http');
+const http = axios.getAdapter('http');
+// A test can put a fault of the network in `phone.route`.
+const overHttp = (config) => phone.route(config, http);
 
 function partBytes({ headers, uri }) {
   const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);

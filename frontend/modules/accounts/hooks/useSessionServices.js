@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { meQuery, syncTimeZone } from '../../../services/accounts';
 import { onOnline } from '../../../services/connection';
-import { wipeUserData } from '../../../services/deviceData';
+import { clearTraces, wipeUserData } from '../../../services/deviceData';
 import { onForeground, onSuspend } from '../../../services/foreground';
 import { followLiveUpdates } from '../../../services/liveUpdates';
 import { flushOutbox, openOutbox } from '../../../services/outbox';
 import { pushChannel } from '../../../services/pushChannel';
 import { queryClient, refresh } from '../../../services/queries';
 import { keepQueriesOnDevice } from '../../../services/queryStorage';
-import { rememberUser, useUser } from '../../../services/session';
+import { rememberUser, useSession, useUser } from '../../../services/session';
 
 // Runs what lasts as long as a session. Returns true once screens may use the outbox.
 export function useSessionServices() {
@@ -32,6 +32,7 @@ export function useSessionServices() {
     }
     // An expired session leaves its data behind, in case the same person returns.
     wipeUserData({ except: id });
+    if (useSession.getState().followsSomeoneElse) clearTraces();
     const stops = [
       openOutbox(id),
       followLiveUpdates(),
