@@ -17,8 +17,8 @@ export function gathered(work, maxBatchSize) {
   return (input) => loader.load(input);
 }
 
-/** Gives `(key) => row`. `build(db, keys)` selects each row's own as `key`. */
-export function gatheredLookUp(db, build) {
+/** Gives `(key) => row`, or with `many` its rows. `build(db, keys)` selects each row's own as `key`. */
+export function gatheredLookUp(db, build, { many = false } = {}) {
   const queries = KEY_COUNTS.map((length) =>
     prepared((db, keys) =>
       build(
@@ -31,6 +31,6 @@ export function gatheredLookUp(db, build) {
     const size = KEY_COUNTS.findIndex((count) => count >= keys.length);
     const padded = Array.from({ length: KEY_COUNTS[size] }, (_, at) => keys[at] ?? keys[0]);
     const { rows } = await queries[size](db, padded);
-    return keys.map((key) => rows.find((row) => row.key === key));
+    return keys.map((key) => rows[many ? 'filter' : 'find']((row) => row.key === key));
   }, KEY_COUNTS.at(-1));
 }

@@ -3,7 +3,7 @@ import { createWriteStream, mkdirSync } from 'node:fs';
 import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { prepared } from '../database/prepared.js';
+import { gatheredLookUp } from '../database/gathered.js';
 import { HOUR_MS } from '../../domain/calendar.js';
 import { nowIso } from '../database/queries.js';
 import { HttpError, invalid } from '../http/errors.js';
@@ -27,13 +27,12 @@ const cleanName = (name) =>
     .slice(-120)
     .toWellFormed() || 'file';
 
-const fileWithUses = prepared((db, { key }) =>
+const filesWithUses = (db, keys) =>
   db
     .selectFrom('files')
     .leftJoin('fileUses', 'fileKey', 'key')
-    .select(['ownerId', 'mimeType', 'name', 'useType', 'useId'])
-    .where('key', '=', key),
-);
+    .select(['key', 'ownerId', 'mimeType', 'name', 'useType', 'useId'])
+    .where('key', 'in', keys);
 
 async function flush(path) {
   const handle = await open(path, 'r');
@@ -56,6 +55,7 @@ export function createMediaStore(app) {
   const incoming = join(app.settings.dataDir, 'incoming');
   for (const path of [folder, incoming]) mkdirSync(path, { recursive: true });
   const readers = new Map();
+  const usesOf = gatheredLookUp(app.db, filesWithUses, { many: true });
   const pathOf = (key) => join(folder, key);
   const tempPath = () => join(incoming, randomUUID());
 
@@ -99,8 +99,7 @@ export function createMediaStore(app) {
 
   /** The file's `{mimeType, name}`, or null if there is none or `user` may not read it. */
   async function readable(user, key) {
-    const { rows } = await fileWithUses(app.db, { key });
-    for (const row of rows) {
+    for (const row of await usesOf(key)) {
       if (row.ownerId === user.id) return row;
       for (const rule of readers.get(row.useType) ?? [])
         if (await rule(user, row.useId)) return row;

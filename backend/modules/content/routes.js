@@ -20,7 +20,14 @@ import {
 } from './schemas.js';
 import { FILE_USES } from './store.js';
 import { withVideoTicket } from './videos.js';
-import { findHead, isPublic, maySee, MEMBERS, requireOwn, requireVisible } from './visibility.js';
+import {
+  gatheredHeads,
+  isPublic,
+  maySee,
+  MEMBERS,
+  requireOwn,
+  requireVisible,
+} from './visibility.js';
 
 const onItem = (roles, reply, schema) => ({
   config: { roles },
@@ -31,9 +38,10 @@ export default async function content(app) {
   const { db } = app;
   authorRoutes(app);
 
+  const headOf = gatheredHeads(db);
   for (const type of FILE_USES) {
     app.media.allow(type, async (user, id) => {
-      const head = await findHead(db, id);
+      const head = await headOf(id);
       return Boolean(head) && maySee(user, head);
     });
   }

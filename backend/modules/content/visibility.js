@@ -1,3 +1,4 @@
+import { gatheredLookUp } from '../../database/gathered.js';
 import { preparedRow } from '../../database/prepared.js';
 import { forbidden, notFound } from '../../http/errors.js';
 
@@ -17,12 +18,15 @@ export function maySee(user, row) {
   return MEMBERS.includes(user.role) && isPublic(row);
 }
 
-const headById = preparedRow((db, { id }) =>
+const heads = (db) =>
   db
     .selectFrom('content')
-    .select(['id', 'authorId', 'kind', 'title', 'length', 'publishedAt', 'hidden', 'reported'])
-    .where('id', '=', id),
-);
+    .select(['id', 'authorId', 'kind', 'title', 'length', 'publishedAt', 'hidden', 'reported']);
+const headById = preparedRow((db, { id }) => heads(db).where('id', '=', id));
+
+/** Gives `(id) => head`, for the many requests that pictures and video make. */
+export const gatheredHeads = (db) =>
+  gatheredLookUp(db, (each, ids) => heads(each).select('id as key').where('id', 'in', ids));
 
 /** What the access rules and progress need of an item, without its texts. */
 export const findHead = (db, id) => headById(db, { id });
