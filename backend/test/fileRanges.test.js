@@ -94,3 +94,13 @@ test('a file is closed soon after its last reader, and one that was missing is f
   assert.equal(await withFile(path, (file) => file.handle), handle);
   assert.ok(await eventually(() => handle.fd === -1));
 });
+
+test('a file and each refusal of it carry the safety headers, and are never shared', async () => {
+  const path = `/files/${(await patient.must.upload()).key}`;
+  for (const person of [patient, await people.patient(), people.anonymous]) {
+    const { headers } = await person.get(path);
+    assert.equal(headers['x-content-type-options'], 'nosniff');
+    assert.equal(headers['referrer-policy'], 'no-referrer');
+    assert.match(headers['cache-control'], /^private|^no-store/);
+  }
+});

@@ -34,8 +34,7 @@ export function pump(fd, from, to, response) {
     function finish(whole) {
       socket.off('close', onClose);
       returnBuffer(buffer, whole);
-      if (whole) response.end();
-      else response.destroy();
+      if (!whole) response.destroy();
       resolve();
     }
 
@@ -43,7 +42,7 @@ export function pump(fd, from, to, response) {
       if (error || bytesRead === 0 || socket.destroyed) return finish(false);
       at += bytesRead;
       writing = true;
-      response.write(buffer.subarray(0, bytesRead), onWritten);
+      response[at < to ? 'write' : 'end'](buffer.subarray(0, bytesRead), onWritten);
     }
 
     function onWritten(error) {

@@ -13,6 +13,15 @@ const params = z.object({ key: id });
 const uploaded = attachment.extend({ size: z.number() });
 const ticket = z.object({ ticket: z.string(), expiresAt: z.string() });
 
+// In place of helmet's, whose content policy would stop a browser's PDF viewer, and which are
+// worked out anew for each of a video's many requests.
+const SAFETY_HEADERS = {
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'SAMEORIGIN',
+  'cross-origin-resource-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+};
+
 const headerSafe = (name) => encodeURIComponent(name).replace(/['()*]/g, '_');
 
 export default async function files(app) {
@@ -60,12 +69,13 @@ export default async function files(app) {
     {
       config: { authenticate: ({ query, params }) => userOfTicket(app, query.ticket, params.key) },
       schema: { params, querystring: z.object({ ticket: z.string().optional() }) },
-      // The app's content policy would stop a browser's PDF viewer.
-      helmet: { contentSecurityPolicy: false },
+      helmet: false,
+      onError: async (_request, reply) => void reply.headers(SAFETY_HEADERS),
     },
     async (request, reply) => {
       const file = await readableFile(request);
       await sendFile(request, reply, app.media.pathOf(request.params.key), {
+        ...SAFETY_HEADERS,
         'content-type': file.mimeType,
         'content-disposition': `inline; filename*=UTF-8''${headerSafe(file.name)}`,
         // Asking again each time is what lets access end at once.

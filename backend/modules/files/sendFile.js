@@ -24,15 +24,17 @@ function send({ method, headers: asked }, reply, file, headers) {
       headers: { 'content-range': `bytes */${size}` },
     });
   }
-  reply.headers(headers).headers({ etag, 'accept-ranges': 'bytes' });
-  if (unchanged) return reply.hijack().raw.writeHead(304, reply.getHeaders()).end();
-  reply.header('content-length', to - from);
-  if (range) reply.header('content-range', `bytes ${from}-${to - 1}/${size}`);
-  const response = reply.hijack().raw.writeHead(range ? 206 : 200, reply.getHeaders());
-  return method === 'HEAD' ? response.end() : pump(file.handle.fd, from, to, response);
+  const head = { ...headers, etag, 'accept-ranges': 'bytes' };
+  const response = reply.hijack().raw;
+  if (unchanged) return response.writeHead(304, head).end();
+  head['content-length'] = to - from;
+  if (range) head['content-range'] = `bytes ${from}-${to - 1}/${size}`;
+  response.writeHead(range ? 206 : 200, head);
+  const empty = method === 'HEAD' || size === 0;
+  return empty ? response.end() : pump(file.handle.fd, from, to, response);
 }
 
-/** Honours Range, If-Range and If-None-Match, at twice the rate of @fastify/static or more. */
+/** Honours Range, If-Range and If-None-Match, as @fastify/static does at a fraction of the rate. */
 export async function sendFile(request, reply, path, headers) {
   try {
     await withFile(path, (file) => send(request, reply, file, headers));
