@@ -57,6 +57,24 @@ test('a sent reading and its banner stay on show until the lists can be read aga
   await waitFor(() => expect(useOutboxStore.getState().entries).toEqual([]));
 });
 
+test('a saved critical result keeps its warning though the alerts cannot be read', async () => {
+  const { patient } = await boundPair(people);
+  await openLive(patient, '/labs');
+  await tap('Add report');
+  await tap('Add Potassium');
+  await type('Potassium result', '6.5');
+  phone.route = (config, send) => (config.method === 'get' ? lose(config) : send(config));
+  await tap('Save report');
+  await screen.findByText('Your report is saved.');
+  await screen.findByText(/Sent to your doctor/);
+  expect(screen.getByText('Go to emergency care now')).toBeOnTheScreen();
+
+  mendNetwork();
+  setAppState('active');
+  await tap('I have read this');
+  await waitFor(() => expect(screen.queryByText('Go to emergency care now')).toBeNull());
+});
+
 test('a dose that is corrected after a lost reply is saved as corrected', async () => {
   const patient = await people.patient();
   await openLive(patient, '/medications/edit');

@@ -5,6 +5,7 @@ import { Screen } from '../components/Screen';
 import { AlertBanner } from '../modules/alerts/components/AlertBanner';
 import { LabReportView } from '../modules/labs/components/LabReportView';
 import { ReportActions } from '../modules/labs/components/ReportActions';
+import { alertFor } from '../modules/labs/newAlert';
 import { useNameInHeader } from '../navigation/PatientName';
 import { useGo } from '../navigation/useGo';
 import { labReportQuery } from '../services/labs';
@@ -12,7 +13,7 @@ import { useUser } from '../services/session';
 
 export function LabReportScreen({
   route: {
-    params: { id, saved },
+    params: { id, saved, critical },
   },
 }) {
   const go = useGo();
@@ -25,7 +26,12 @@ export function LabReportScreen({
   return (
     // A save starts again from the top, where any warning is.
     <Screen key={saved}>
-      {isOwn && <AlertBanner explain={['lab']} />}
+      {isOwn && (
+        <AlertBanner
+          explain={['lab']}
+          raised={{ at: saved, alert: alertFor(query.data, critical) }}
+        />
+      )}
       {Boolean(saved) && <Notice icon="cloud-done" message="Your report is saved." />}
       <QueryState query={query}>
         {(report) => (

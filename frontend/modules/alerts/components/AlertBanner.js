@@ -8,10 +8,13 @@ import { AcknowledgeButton } from './AcknowledgeButton';
 import { SeekCareNotice } from './SeekCareNotice';
 
 // The latest alert that the patient has not acknowledged, sent or not. An alert whose
-// source is in `explain` has the doctor's lessons on it below.
-export function AlertBanner({ explain = [] }) {
+// source is in `explain` has the doctor's lessons on it below. `raised` is the `alert` that a save
+// has just raised, to stand in until the alerts have been read since `at`.
+export function AlertBanner({ explain = [], raised }) {
   const { query, banner } = useBanner();
   const go = useGo();
+  if (raised?.alert && query.dataUpdatedAt < raised.at)
+    return <SeekCareNotice alert={raised.alert} />;
   if (!banner) {
     return query.isError && <Notice tone="advisory" message="We could not check for alerts." />;
   }

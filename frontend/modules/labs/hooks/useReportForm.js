@@ -10,6 +10,7 @@ import { uploadAll } from '../../../services/files';
 import { newId } from '../../../services/ids';
 import { addLabReport, editLabReport } from '../../../services/labs';
 import { questionAbout, valuesOf } from '../formValues';
+import { newCriticalItem } from '../newAlert';
 
 function read({ attachments, ...values }) {
   const attachmentKeys = attachments.map((file) => file.key ?? file.uri);
@@ -19,6 +20,8 @@ function read({ attachments, ...values }) {
 export function useReportForm(stored) {
   const go = useGo();
   const [id] = useState(() => stored?.id ?? newId());
+  // A live event may bring the saved report before the save's own reply does.
+  const [opened] = useState(stored);
   const [question, setQuestion] = useState(null);
   const createOnce = useCreateOnce();
 
@@ -36,7 +39,10 @@ export function useReportForm(stored) {
     defaultValues: valuesOf(stored),
     validate: (values) => read(values).fields,
     save,
-    onSaved: () => go.backTo('LabReport', { id, saved: Date.now() }),
+    onSaved(report) {
+      const critical = newCriticalItem(report, opened)?.id;
+      go.backTo('LabReport', { id, saved: Date.now(), ...(critical && { critical }) });
+    },
   });
   useLeaveGuard(form.hasUnsaved);
 

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { isPastResult } from '../../../../domain/alerts.js';
-import { assessLabItems, formatLabValue } from '../../../../domain/labAssessment.js';
+import { assessLabItems } from '../../../../domain/labAssessment.js';
 import { today } from '../../../services/dates';
 import { useUser } from '../../../services/session';
 import { questionAbout, readableItem } from '../formValues';
+import { isAlreadyStored } from '../newAlert';
 
 // On the way to 250, platelets pass through a critical 25.
 const TYPING_PAUSE_MS = 900;
@@ -19,14 +20,6 @@ function useIsTyping(rows) {
   const settledValues = settled.split('\n');
   return (row) => !settledValues.includes(row.value);
 }
-
-const isAlreadyStored = (item, stored) =>
-  stored?.items.some(
-    (each) =>
-      each.id === item.id &&
-      each.code === item.code &&
-      formatLabValue(each) === formatLabValue(item),
-  );
 
 /** For each row, the server's own verdict reached on the phone, or null when there is nothing to say. */
 export function useWarnings({ form, stored, creatinineHistory, isSending }) {

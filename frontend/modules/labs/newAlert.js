@@ -1,0 +1,26 @@
+import { isPastResult } from '../../../domain/alerts.js';
+import { assessLabItem, formatLabValue } from '../../../domain/labAssessment.js';
+import { today } from '../../services/dates';
+
+export const isAlreadyStored = (item, stored) =>
+  stored?.items.some(
+    (each) =>
+      each.id === item.id &&
+      each.code === item.code &&
+      formatLabValue(each) === formatLabValue(item),
+  );
+
+/** The most urgent critical result that a save has just added or changed. */
+export function newCriticalItem(saved, before) {
+  const items = saved.items.filter((item) => item.critical && !isAlreadyStored(item, before));
+  return items.find((item) => assessLabItem(item, saved).emergency) ?? items[0];
+}
+
+/** That result's alert, as far as the saved report tells it. */
+export function alertFor(report, itemId) {
+  const item = report?.items.find(({ id }) => id === itemId);
+  if (!item) return null;
+  const { summary, emergency } = assessLabItem(item, report);
+  const pastResult = isPastResult(report.date, new Date(), today());
+  return { state: 'open', summary, emergency, measuredAt: report.date, pastResult };
+}
