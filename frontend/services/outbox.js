@@ -22,6 +22,9 @@ const put = (entry) => setEntries([...entries().filter(({ id }) => id !== entry.
 const drop = (id) => setEntries(entries().filter((entry) => entry.id !== id));
 const request = ({ method, url, data }) => api.request({ method, url, data });
 
+const DEVICE_IS_FULL = 'This device is full, so this cannot wait here. Connect and try again.';
+const deviceIsFull = () => Object.assign(new Error(DEVICE_IS_FULL), { retryable: true });
+
 let open = null;
 
 function followOtherTab(id, stored) {
@@ -73,19 +76,29 @@ export async function enqueue({ lane, method, url, data, alsoRefresh, meta, repl
     resources,
     state: 'pending',
   };
-  try {
-    await box.storage.write(entry);
-  } catch {
-    // A full device must not hold back a reading that could be sent now.
-    await request(entry);
-    refresh(resources);
-    return entry;
-  }
+  const taken = await box.storage.write(entry).then(
+    () => entry,
+    () => sendUnstored(box, entry),
+  );
   if (open === box) {
-    put(entry);
+    put(taken);
     drain(box, lane);
   }
-  return entry;
+  return taken;
+}
+
+// A full device must not hold back a reading that could be sent now.
+async function sendUnstored(box, entry) {
+  const isAhead = ({ id, lane, state }) =>
+    id !== entry.id && lane === entry.lane && state === 'pending';
+  // A change that overtook an earlier one would then be undone by it.
+  if (entry.method !== 'post' && entries().some(isAhead)) throw deviceIsFull();
+  const reply = await request(entry).catch((error) => {
+    throw error.retryable ? deviceIsFull() : error;
+  });
+  // The entry that this one replaces, if any.
+  await box.storage.remove(entry.id).catch(() => {});
+  return { ...entry, state: 'sent', reply };
 }
 
 export async function discard(id) {

@@ -50,11 +50,16 @@ export function createDraftSaver({ id, kind, item, kept }) {
 
   async function sendUnanswered() {
     version ??= (await createDraft(current().id, kind)).version;
-    await keep();
+    // On a full device the server is the only place for the text.
+    const notKept = await keep().then(
+      () => null,
+      (error) => error,
+    );
     try {
       return await editContent(current().id, { ...fieldsOf(unanswered), version });
     } catch (error) {
-      if (error.retryable || ![404, 409].includes(error.status)) throw error;
+      if (error.retryable) throw notKept ?? error;
+      if (![404, 409].includes(error.status)) throw error;
       const theirs = error.status === 409 && (await fetchContent(current().id));
       if (theirs && sameValues(valuesOf(theirs), unanswered)) return theirs;
       await fork();
