@@ -1,11 +1,11 @@
 import { conflict } from '../http/errors.js';
-import { template } from './prepared.js';
+import { compiledOnce } from './prepared.js';
 import { inChunks } from './queries.js';
 import { dispatch } from './transaction.js';
 
 export const ROWS_PER_INSERT = 32;
 
-const templates = new Map();
+const shapes = new Map();
 
 const always = (insert) => insert;
 const unlessStored = (insert) =>
@@ -14,16 +14,16 @@ const unlessStored = (insert) =>
 function compileInsert(trx, table, rows, finish) {
   const columns = Object.keys(rows[0]);
   const shape = `${table} ${finish.name} ${rows.length} ${columns}`;
-  if (!templates.has(shape)) {
-    const rowAt = (row, values) =>
-      Object.fromEntries(columns.map((name, at) => [name, values[row * columns.length + at]]));
-    const build = (db, values) =>
-      finish(db.insertInto(table).values(Array.from(rows.keys(), (row) => rowAt(row, values))));
-    templates.set(shape, template(build));
+  if (!shapes.has(shape)) {
+    const blanks = rows.map(() => Object.fromEntries(columns.map((name) => [name, null])));
+    shapes.set(
+      shape,
+      compiledOnce((db) => finish(db.insertInto(table).values(blanks))),
+    );
   }
-  const values = [];
-  for (const row of rows) for (const name of columns) values.push(row[name] ?? null);
-  return templates.get(shape)(trx, values);
+  const parameters = [];
+  for (const row of rows) for (const name of columns) parameters.push(row[name] ?? null);
+  return { ...shapes.get(shape)(trx), parameters };
 }
 
 /** Dispatches the insert of any number of rows. Each has the first one's columns. */

@@ -10,18 +10,10 @@ export async function runTransaction(pool, work) {
   let ended = false;
   let firstFailure;
 
-  // The statements of one tick leave in one packet.
-  function sendTogether(text, values) {
-    const { stream } = client.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    return client.query(text, values);
-  }
-
   function query(text, values) {
     // Past the end, a statement would be saved by itself or in someone else's transaction.
     if (ended) throw new Error('This write has ended.');
-    return sendTogether(text, values);
+    return client.query(text, values);
   }
   const send = (text, values) =>
     void query(text, values).catch((error) => (firstFailure ??= error));

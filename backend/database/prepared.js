@@ -3,13 +3,21 @@ import { dispatch } from './transaction.js';
 
 const placeholders = new Proxy({}, { get: (_, name) => Symbol(name) });
 
-/** `build(db, {name})` places each value in a query. Gives `(db, {name}) => compiled query`. */
-export function template(build) {
+/** Gives `(db) => compiled query`, and calls `build(db)` once for each engine. */
+export function compiledOnce(build) {
   const byEngine = new Map();
-  return (db, values) => {
+  return (db) => {
     const engine = db.getExecutor().adapter.constructor;
-    if (!byEngine.has(engine)) byEngine.set(engine, build(db, placeholders).compile());
-    const query = byEngine.get(engine);
+    if (!byEngine.has(engine)) byEngine.set(engine, build(db).compile());
+    return byEngine.get(engine);
+  };
+}
+
+/** `build(db, {name})` places each value in a query. Gives `(db, {name}) => compiled query`. */
+function template(build) {
+  const compile = compiledOnce((db) => build(db, placeholders));
+  return (db, values) => {
+    const query = compile(db);
     const parameters = query.parameters.map((each) =>
       typeof each === 'symbol' ? values[each.description] : each,
     );
