@@ -4,7 +4,8 @@ import { VITAL_TYPES, VITALS } from '../../../domain/vitals.js';
 import { paginate } from '../../database/queries.js';
 import { reading } from './schemas.js';
 
-const SHOWN = Object.keys(reading.shape);
+// The patient and the unit are known already, and reading columns is most of a long page's cost.
+const READ = Object.keys(reading.omit({ patientId: true, unit: true }).shape);
 
 function readingsOf(db, patientId, type) {
   const all = db.selectFrom('vitals').where('patientId', '=', patientId);
@@ -13,8 +14,15 @@ function readingsOf(db, patientId, type) {
   return all.where(sql`coalesce("deletedAt" is null, false)`);
 }
 
-export const listReadings = (db, patientId, query) =>
-  paginate(readingsOf(db, patientId, query.type).select(SHOWN), query, ['measuredAt', 'id']);
+export async function listReadings(db, patientId, query) {
+  const matching = readingsOf(db, patientId, query.type).select(READ);
+  const found = await paginate(matching, query, ['measuredAt', 'id']);
+  for (const row of found.items) {
+    row.patientId = patientId;
+    row.unit = VITALS[row.type].unit;
+  }
+  return found;
+}
 
 export async function latestReadings(db, patientId) {
   const pages = VITAL_TYPES.map((type) => listReadings(db, patientId, { type, limit: 1 }));
