@@ -7,6 +7,7 @@ import { test } from 'node:test';
 import { labItem } from '../../testing/labs.js';
 import { publishItem } from '../../testing/posts.js';
 import { nowIso } from '../database/queries.js';
+import { ESCALATION_JOB } from '../modules/alerts/escalation.js';
 import { fullAccounts } from './support/fullAccounts.js';
 import { testServer } from './support/server.js';
 
@@ -57,6 +58,7 @@ async function deleteAndDump({ app, db }, person) {
 test('deleting a patient who has filled every table leaves only their public posts', async (t) => {
   const server = await testServer({}, t);
   const { patient, doctor, question, story, threadFiles } = await fullAccounts(server.people);
+  await server.app.jobs.run(ESCALATION_JOB);
   const before = await dump(server.db);
   const filled = [...PRIVATE, ...PUBLIC_POSTS, ...SHARED_WITH_OTHERS];
   assert.deepEqual(Object.keys(before).sort(), [...filled, ...HOUSEKEEPING].sort());

@@ -9,6 +9,7 @@ import { nowIso } from '../database/queries.js';
 import { ESCALATION_JOB } from '../modules/alerts/escalation.js';
 import { startMailRelay, startSmsRelay } from './support/relays.js';
 import { eventually, startServer } from './support/server.js';
+import { upgradedServer } from './support/upgrade.js';
 
 const PHONE = '+447400123456';
 
@@ -136,6 +137,30 @@ test('A message outlives a killed server and a relay that is down', async (conte
   await passMinutes(server, 5);
   await passMinutes(server, 5);
   assert.equal(sms.received.length, 1);
+});
+
+test('An alert and its reminder from before alerts were marked are kept, and sent once', async (context) => {
+  const server = await upgradedServer(context, '021-alerts-to-escalate', {
+    async fill({ people, app }) {
+      const { patient, doctor } = await boundPair(people);
+      await patient.must.post('/vitals', highPressure());
+      await passMinutes({ app }, 0);
+      return { token: doctor.token, alerts: await doctor.must.get('/alerts') };
+    },
+    async undo({ schema }) {
+      await schema.dropIndex('alertsToEscalate').execute();
+      await schema.alterTable('alerts').dropColumn('toEscalate').execute();
+    },
+  });
+  const { token, alerts } = server.filled;
+  assert.deepEqual(await clientFor(server.url, token).must.get('/alerts'), alerts);
+  await passMinutes(server, 15);
+  await passMinutes(server, 15);
+  const messages = server.printed.filter((line) => line.startsWith('message for'));
+  assert.deepEqual(
+    messages.map((line) => line.includes('Reminder')),
+    [true],
+  );
 });
 
 const skip = !process.env.TEST_DATABASE_URL && 'Only PostgreSQL is shared between processes.';

@@ -1,17 +1,14 @@
 // A socket cannot wake a closed app, so an adviser who is away or silent gets a mail or SMS.
-// Each message is a row, written with its alert and deleted once the relay has taken it.
-import { REMINDER_DELAY_MS } from '../../../domain/alerts.js';
-import { addRows } from '../../database/inserts.js';
+// Each message is a row, which is deleted once the relay has taken it.
 import { nowIso } from '../../database/queries.js';
 import { afterCommit } from '../../database/transaction.js';
 import { findUser } from '../accounts/queries.js';
+import { planMessages } from './messagePlan.js';
 
 export const ESCALATION_JOB = 'alertMessages';
 const PERIOD_MS = 10_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 const SENT_AT_ONCE = 10;
-// Longer than a link that died without closing, or a crashed server's, still counts as connected.
-const RECHECK_MS = 55_000;
 
 const AWAY = {
   subject: 'A patient has a critical result',
@@ -26,18 +23,11 @@ const WORDING = {
   },
 };
 
-export async function scheduleMessages(app, trx, { patient, batchId }) {
-  const doctorId = patient.adviserDoctorId;
-  const shared = { batchId, patientId: patient.id, doctorId, failures: 0 };
-  const rows = [{ ...shared, kind: 'reminder', dueAt: nowIso(REMINDER_DELAY_MS) }];
-  if (await app.live.isConnected(doctorId, trx)) {
-    rows.push({ ...shared, kind: 'awayAfterAll', dueAt: nowIso(RECHECK_MS) });
-  } else {
-    rows.push({ ...shared, kind: 'away', dueAt: nowIso() });
-    afterCommit(trx, () => app.jobs.run(ESCALATION_JOB));
-  }
-  await addRows(trx, 'alertMessages', rows);
-}
+/** The job's next turn is soon enough, unless the adviser is away. */
+export const escalateAtOnceIfAway = (app, trx, doctorId) =>
+  afterCommit(trx, async () => {
+    if (!(await app.live.isConnected(doctorId))) await app.jobs.run(ESCALATION_JOB);
+  });
 
 const isStillWaiting = (db, { patientId, doctorId, batchId }) =>
   db
@@ -78,6 +68,7 @@ async function deliver(app, message) {
 
 export function startEscalation(app) {
   app.jobs.every(ESCALATION_JOB, PERIOD_MS, async ({ signal }) => {
+    await planMessages(app);
     const due = app.db
       .selectFrom('alertMessages')
       .selectAll()

@@ -24,6 +24,7 @@ export function raisedColumns(finding, { patient, now, batchId }) {
     state: 'open',
     patientAckAt: null,
     doctorAckAt: null,
+    toEscalate: patient.adviserDoctorId && !pastResult ? 1 : null,
     batchId,
     raisedAt: now.toISOString(),
   };

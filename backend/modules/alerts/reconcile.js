@@ -21,7 +21,7 @@ import { alertChange, priorityOf } from '../../../domain/alerts.js';
 import { addRows } from '../../database/inserts.js';
 import { inChunks } from '../../database/queries.js';
 import { announceAlerts, publishAlertChange } from './announce.js';
-import { scheduleMessages } from './escalation.js';
+import { escalateAtOnceIfAway } from './escalation.js';
 import { findPlaceInList, moveUpList } from './listPlace.js';
 import { raisedColumns } from './raisedColumns.js';
 
@@ -95,7 +95,6 @@ export async function reconcileAlerts(app, trx, patient, allFindings) {
   const raised = rowsOf('create', 'reopen');
   if (raised.length === 0) return publishAlertChange(trx, patient.id, patient.adviserDoctorId);
   await announceAlerts(trx, patient, raised);
-  if (patient.adviserDoctorId && raised.some((alert) => !alert.pastResult)) {
-    await scheduleMessages(app, trx, raising);
-  }
+  if (raised.some((alert) => alert.toEscalate))
+    escalateAtOnceIfAway(app, trx, patient.adviserDoctorId);
 }
