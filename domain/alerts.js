@@ -35,9 +35,10 @@ export function alertChange(alert, finding) {
   if (alert.valueCorrected) return 'create';
   const changed =
     ['tag', 'valueText', 'measuredAt'].some((key) => alert[key] !== finding[key]) ||
+    Boolean(finding.change && !alert.summary.includes(finding.change)) ||
     Boolean(finding.emergency && !alert.emergency && !alert.pastResult);
   if (changed) return 'reopen';
-  // The same value can read differently once a neighbouring reading or the profile changes.
+  // The same value can read differently once its baseline or the profile changes.
   return alert.summary === finding.summary ? null : 'reword';
 }
 

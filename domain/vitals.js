@@ -133,6 +133,7 @@ const RULES = {
     return {
       ...critical(`This weight is ${change}.`),
       detail: onHaemodialysis ? `${change}, on haemodialysis` : change,
+      change,
       onHaemodialysis,
     };
   },
@@ -140,9 +141,10 @@ const RULES = {
 };
 
 /**
- * Gives `{ level: 'critical' | 'advisory' | 'none', summary, note, onHaemodialysis }`.
+ * Gives `{ level: 'critical' | 'advisory' | 'none', summary, note, change, onHaemodialysis }`.
  * `summary` names the reading, for an alert; `note` is the sentence shown beside the value.
  * Only weight uses `previous` (the weight before it by `measuredAt`) and the patient's `profile`.
+ * `change` is the part of a weight's summary that says how far it moved.
  * `onHaemodialysis` marks a change that an ordinary session can cause, which sorts lower.
  */
 export function assessVital(reading, previous, profile) {
@@ -152,6 +154,7 @@ export function assessVital(reading, previous, profile) {
     level: finding?.level ?? 'none',
     summary: finding?.detail ? `${named}, ${finding.detail}` : named,
     note: finding?.note ?? null,
+    change: finding?.change ?? null,
     onHaemodialysis: finding?.onHaemodialysis ?? false,
   };
 }

@@ -8,11 +8,12 @@ import { testServer } from './support/server.js';
 const { people } = await testServer();
 const now = Date.now();
 
-async function scales(profile) {
-  const { must } = await people.patient(profile);
+async function scales(details) {
+  const { must, profile } = await people.patient(details);
   const oldestFirst = async () => (await must.get('/vitals')).items.reverse();
   return {
     must,
+    profile,
     oldestFirst,
     weigh: (kg, hours) => must.post('/vitals', vital('weight', kg, hoursAgo(hours, now))),
     flags: async () => (await oldestFirst()).map(({ critical }) => critical),
@@ -52,6 +53,32 @@ test('a loss on haemodialysis alerts with its direction', async () => {
   await weigh(72.6, 6);
   assert.equal((await weigh(70, 1)).critical, true);
   assert.match((await alerts())[0].summary, /down 2\.6 kg.*on haemodialysis/);
+});
+
+test('an acknowledged gain reopens when an edit of the weight before it changes its size', async () => {
+  const { weigh, alerts, must } = await scales();
+  const before = await weigh(70, 6);
+  await weigh(72.1, 1);
+  const [{ id }] = await alerts();
+  await must.post(`/alerts/${id}/acknowledge`);
+
+  await must.patch(`/vitals/${before.id}`, { value: 66.1 });
+  const [alert, ...others] = await alerts();
+  assert.deepEqual([alert.id, alert.state, others], [id, 'open', []]);
+  assert.match(alert.summary, /up 6 kg/);
+});
+
+test('an acknowledged gain stays closed when a re-check only adds that it is on haemodialysis', async () => {
+  const { weigh, alerts, must, profile } = await scales();
+  const before = await weigh(70, 6);
+  await weigh(73, 1);
+  await must.post(`/alerts/${(await alerts())[0].id}/acknowledge`);
+
+  await must.put('/me/patient-profile', { ...profile, stage: 'dialysis', dialysisType: 'hemo' });
+  await must.patch(`/vitals/${before.id}`, { measuredAt: hoursAgo(7, now) });
+  const [alert] = await alerts();
+  assert.equal(alert.state, 'acknowledged');
+  assert.match(alert.summary, /up 3 kg.*on haemodialysis/);
 });
 
 test('weights sent at the same moment are still compared with each other', async () => {

@@ -12,6 +12,7 @@
 //   valueText             '190/100 mmHg'; a different text counts as a changed value
 //   summary               'Blood pressure 190/100 mmHg'
 //   measuredAt            an ISO instant, or a report's YYYY-MM-DD
+//   change?               'up 3 kg within 24 hours', from the summary; it counts as the value does
 //   emergency?            adds "Go to emergency care now"
 //   routineHaemodialysis? sorts below the doctor's other open alerts
 //   isNew?                the value was inserted by this write, so it has no alert to look up

@@ -12,7 +12,7 @@ async function assess(trx, patient, row) {
 
 /** Checks a stored reading, brings its `critical` up to date, and describes it for the alerts. */
 export async function check(trx, patient, row) {
-  const { level, summary, onHaemodialysis } = await assess(trx, patient, row);
+  const { level, summary, change, onHaemodialysis } = await assess(trx, patient, row);
   const critical = level === 'critical';
   if (critical !== Boolean(row.critical))
     await updateReading(trx, row.id, { critical: Number(critical) });
@@ -22,6 +22,7 @@ export async function check(trx, patient, row) {
     critical,
     valueText: formatVital(row),
     summary,
+    change,
     measuredAt: row.measuredAt,
     routineHaemodialysis: onHaemodialysis,
   };
