@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { TINY_PNG } from '../testing/client.js';
-import { addLabReport, consult, publishItem, say } from '../testing/posts.js';
+import { publishItem } from '../testing/content.js';
+import { addLabReport, consult, say } from '../testing/posts.js';
 import { expectAccessible, expectNothingClipped, squeeze } from './support/access.js';
 import {
   answerDialog,

@@ -1,9 +1,10 @@
 import { publishItem } from '../testing/content.js';
+import { boundPair } from '../testing/criticalValues.js';
 import { answerDialog, button, choose, expect, people, test, text } from './support/app.js';
-import { boundPair, longBody } from './support/learn.js';
+import { longBody } from './support/learn.js';
 
 test('Share copies a link that opens the item for someone else', async ({ open }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const { id } = await publishItem(doctor, { title: 'Worth passing on' });
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await open(patient, `/learn/${id}`, { permissions });
@@ -41,7 +42,7 @@ test('a story is reported from its own page, and the moderator hides it from the
 test('Continue leaves out what was only opened, and what is recommended above it', async ({
   open,
 }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const at = new Date();
   const read = async (title, progress) => {
     const item = await publishItem(doctor, { title, body: longBody });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { clipPath } from '../backend/test/support/videos.js';
 import { publishItem } from '../testing/content.js';
+import { boundPair } from '../testing/criticalValues.js';
 import { uploadVideo } from '../testing/videos.js';
 import { expectAccessible, expectNothingClipped, squeeze } from './support/access.js';
 import { button, choose, expect, field, people, signInByHand, test, text } from './support/app.js';
-import { boundPair, longBody, publishRichArticle } from './support/learn.js';
+import { longBody, publishRichArticle } from './support/learn.js';
 
 const card = (page, title) => page.getByRole('button', { name: title });
 const chip = (page, name) => page.getByRole('checkbox', { name });
@@ -14,7 +15,7 @@ const learnerState = (doctor, { id }) =>
 test('Learn opens on the adviser, with what is recommended, unfinished and new', async ({
   open,
 }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const [sent, begun] = [await publishRichArticle(doctor), await publishItem(doctor)];
   const note = 'Please read this before Friday';
   await doctor.must.post(`/content/${sent.id}/recommendations`, { patientIds: [patient.id], note });
@@ -35,7 +36,7 @@ test('Learn opens on the adviser, with what is recommended, unfinished and new',
 });
 
 test('the library scrolls on, and narrows by search, topic and kind', async ({ open }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   await publishItem(doctor, { title: '透析期间的饮食', body: '少吃香蕉', topic: 'dialysis' });
   for (let n = 0; n < 22; n += 1) await publishItem(doctor, { title: `Tip ${n}` });
   const story = await publishItem(await people.patient(), {
@@ -80,7 +81,7 @@ test("without an adviser, Learn says how to get one, and a doctor's page lists t
 });
 
 test('a shared link leads through sign-in to the item', async ({ open }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const { id } = await publishItem(doctor);
   const page = await open(null, `/learn/${id}`);
   await signInByHand(page, (await patient.must.get('/me')).email);
@@ -89,7 +90,7 @@ test('a shared link leads through sign-in to the item', async ({ open }) => {
 });
 
 test('a course ticks off a read article and a watched video', async ({ open }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const { key: videoKey } = await uploadVideo(doctor, clipPath('index-first.mp4'));
   const lessons = [
     await publishItem(doctor, { title: 'Read me' }),
@@ -116,7 +117,7 @@ test('a course ticks off a read article and a watched video', async ({ open }) =
 test('a saved article reads offline with its picture, and the answer syncs later', async ({
   open,
 }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const article = await publishRichArticle(doctor);
   const page = await open(patient, `/learn/${article.id}`);
   await button(page, 'Save').click();
@@ -136,7 +137,7 @@ test('a saved article reads offline with its picture, and the answer syncs later
 });
 
 test('a tagged item appears under its curve, and below the seek-care banner', async ({ open }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   await publishItem(doctor, { title: 'High readings', tags: ['potassium'] });
   await publishItem(doctor, { title: 'About weight', tags: ['weight'] });
   const items = [{ code: 'potassium', value: 6.4, unit: 'mmol/L' }];
@@ -151,7 +152,7 @@ test('a tagged item appears under its curve, and below the seek-care banner', as
 });
 
 test('a question carries the item and the place to its author', async ({ open }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const { id } = await publishItem(doctor, { body: longBody });
   await patient.must.put(`/content/${id}/progress`, { position: 12, at: new Date() });
   const page = await open(patient, `/learn/${id}`);

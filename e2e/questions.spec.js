@@ -1,5 +1,6 @@
 import { TINY_PNG } from '../testing/client.js';
-import { answer, ask, publishItem, report } from '../testing/posts.js';
+import { publishItem } from '../testing/content.js';
+import { answer, ask, report } from '../testing/posts.js';
 import { expectAccessible, expectNothingClipped, squeeze } from './support/access.js';
 import {
   answerDialog,

@@ -1,10 +1,11 @@
 import { publishItem } from '../testing/content.js';
+import { boundPair } from '../testing/criticalValues.js';
 import { expectAccessible, expectNothingClipped, squeeze } from './support/access.js';
-import { answerDialog, button, choose, expect, test, text } from './support/app.js';
-import { boundPair, longBody, publishRichArticle } from './support/learn.js';
+import { answerDialog, button, choose, expect, people, test, text } from './support/app.js';
+import { longBody, publishRichArticle } from './support/learn.js';
 
 async function openRichArticle(open) {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const page = await open(patient, `/learn/${(await publishRichArticle(doctor)).id}`);
   await text(page, 'Key points').waitFor();
   return page;
@@ -64,7 +65,7 @@ test('double text is remembered, and clips nothing at 320 px', async ({ open }) 
 test('it resumes at the same paragraph on another device at another text size', async ({
   open,
 }) => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const { id } = await publishItem(doctor, { body: longBody });
   const progress = async () => (await patient.must.get(`/content/${id}`)).progress;
   const phone = await open(patient, `/learn/${id}`);

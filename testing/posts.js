@@ -31,12 +31,6 @@ export async function say(person, consultation, body, rest) {
   return feed.next(({ id }) => id === frame.id).finally(feed.close);
 }
 
-export async function publishItem(author, overrides) {
-  const fields = { kind: 'article', title: 'Salt', body: 'Cook with herbs.\n\nRead the labels.' };
-  const { id } = await author.must.post('/content', { ...fields, ...overrides });
-  return author.must.post(`/content/${id}/publish`);
-}
-
 export const addLabReport = (patient, overrides) =>
   patient.must.post('/labs', {
     date: '2025-03-04',

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { addLabReport, consult, publishItem, say } from '../../testing/posts.js';
+import { publishItem } from '../../testing/content.js';
+import { addLabReport, consult, say } from '../../testing/posts.js';
 import { readyVideo } from './support/fullAccounts.js';
 import { testServer } from './support/server.js';
 
@@ -142,7 +143,8 @@ test('a withdrawn verification shuts the doctor out, and the patient is told not
 
 test('a question about an item follows its author, carries the place and marks it asked', async () => {
   const [[patient, doctor], otherDoctor] = [await pair(), await people.doctor()];
-  const { id: contentId } = await publishItem(doctor);
+  const body = 'Cook with herbs.\n\nRead the labels.';
+  const { id: contentId } = await publishItem(doctor, { title: 'Salt', body });
   const request = {
     doctorId: doctor.id,
     question: 'Which labels?',

@@ -5,7 +5,7 @@ import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { test } from 'node:test';
 import { labItem } from '../../testing/labs.js';
-import { publishItem } from '../../testing/posts.js';
+import { publishItem } from '../../testing/content.js';
 import { nowIso } from '../database/queries.js';
 import { ESCALATION_JOB } from '../modules/alerts/escalation.js';
 import { fullAccounts } from './support/fullAccounts.js';

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { randomUUID } from 'node:crypto';
+import { boundPair } from '../../testing/criticalValues.js';
 import { maySeeRecord } from '../modules/doctors/recordAccess.js';
 import { notify } from '../modules/notifications/notify.js';
 import { testServer } from './support/server.js';
@@ -16,11 +17,6 @@ const sees = async (doctor, patient) =>
   maySeeRecord(db, await app.sessions.byToken(doctor.token), patient.id);
 const titlesFor = async (person) =>
   (await person.must.get('/notifications')).items.map((item) => item.title);
-
-async function boundPair() {
-  const [patient, doctor] = [await people.patient(), await people.doctor()];
-  return { patient, doctor, application: await people.bind(patient, doctor) };
-}
 
 test('search finds verified doctors by name, hospital or department, in any script', async () => {
   const patient = await people.patient();
@@ -112,7 +108,7 @@ test('when accepting races a withdrawn verification, the patient ends up free', 
 });
 
 test('ending a binding removes access, stored alerts and the cached copy', async () => {
-  const { patient, doctor, application } = await boundPair();
+  const { patient, doctor, binding: application } = await boundPair(people);
   await app.write((trx) =>
     notify(trx, [doctor.id], { kind: 'alert', title: 'Alert', about: patient.id }),
   );
@@ -126,7 +122,7 @@ test('ending a binding removes access, stored alerts and the cached copy', async
 });
 
 test('withdrawing a verification ends bindings and tells both sides why', async () => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   await decide(doctor, 'rejected', { reason: 'The licence has lapsed.' });
   assert.equal(
     (await doctor.must.get('/me')).doctorProfile.verifyReason,
@@ -138,7 +134,7 @@ test('withdrawing a verification ends bindings and tells both sides why', async 
 });
 
 test('a new bio keeps a doctor verified; a new name pauses their patients until checked', async () => {
-  const { patient, doctor } = await boundPair();
+  const { patient, doctor } = await boundPair(people);
   const save = async (changes) =>
     (await doctor.must.put('/me/doctor-profile', { ...doctor.profile, ...changes })).doctorProfile;
   assert.equal(

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { publishItem } from '../../testing/posts.js';
+import { publishItem } from '../../testing/content.js';
 import { deleteItems } from '../modules/content/store.js';
 import { eventually, needsPostgres, testServer } from './support/server.js';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { answer, ask, publishItem, report } from '../../testing/posts.js';
+import { publishItem } from '../../testing/content.js';
+import { answer, ask, report } from '../../testing/posts.js';
 import { testServer } from './support/server.js';
 
 const { people } = await testServer();

@@ -1,13 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { pictureMarkdown } from '../../domain/article.js';
 import { publishItem } from '../../testing/content.js';
-import { people } from './app.js';
-
-export async function boundPair() {
-  const [patient, doctor] = [await people.patient(), await people.doctor()];
-  await people.bind(patient, doctor);
-  return { patient, doctor };
-}
 
 export const longBody = Array.from(
   { length: 40 },

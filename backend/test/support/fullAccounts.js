@@ -1,12 +1,5 @@
-import {
-  addLabReport,
-  answer,
-  ask,
-  consult,
-  publishItem,
-  report,
-  say,
-} from '../../../testing/posts.js';
+import { publishItem } from '../../../testing/content.js';
+import { addLabReport, answer, ask, consult, report, say } from '../../../testing/posts.js';
 import { nowIso } from '../../database/queries.js';
 import { eventually } from './server.js';
 import { clip } from './videos.js';
