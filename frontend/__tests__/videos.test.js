@@ -332,13 +332,21 @@ describe('opened from its card', () => {
     ]);
   });
 
-  test('a video that has since been withdrawn says so', async () => {
+  test('a video that has since been withdrawn says so, and a retry does not bring its player back', async () => {
     const { own, adviser } = await showCard();
     const release = holdItem(own);
     await tap(/A short lesson/);
     await adviser.must.post(`/content/${own.id}/unpublish`).finally(release);
     await screen.findByText(/could not find this/);
-    expect(screen.queryByTestId('video-view')).toBeNull();
+    expect(screen.queryByTestId('video-view')).not.toBeOnTheScreen();
+
+    const releaseRetry = holdItem(own);
+    await tap('Try again');
+    await waitFor(() => expect(screen.queryByText(/could not find this/)).not.toBeOnTheScreen());
+    const playersDuringRetry = screen.queryAllByTestId('video-view').length;
+    releaseRetry();
+    expect(playersDuringRetry).toBe(0);
+    await screen.findByText(/could not find this/);
   });
 });
 

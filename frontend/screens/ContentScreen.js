@@ -9,7 +9,7 @@ function Item({ id, courseId, position }) {
   const query = useItem(id);
   const item = readableData(query);
   const [card] = useState(() => knownVideoCard(id));
-  const shown = item ?? (query.isError || query.isPaused ? undefined : card);
+  const shown = item ?? (query.isFetchedAfterMount || query.isPaused ? undefined : card);
   const startAt = Number(position) >= 0 ? Number(position) : undefined;
   if (shown) return <ItemView item={shown} isCard={!item} courseId={courseId} startAt={startAt} />;
   return (
