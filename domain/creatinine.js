@@ -1,5 +1,6 @@
 // A fixed limit would fire on every dialysis result and miss a failing graft, so creatinine is
-// judged against the patient's stage and earlier results: { date, standardValue, sign }, in µmol/L.
+// judged against the patient's stage and earlier results.
+// A result is { date, standardValue (µmol/L), sign, onDialysis }.
 import { onDialysis } from './accounts.js';
 import { DAY_MS } from './calendar.js';
 import { labTest } from './labCatalog.js';
@@ -14,6 +15,8 @@ const ADVISORY_RISE_AFTER_TRANSPLANT = 1.2;
 const STAGES_EXPECTED_ABOVE_LIMIT = ['ckd5', 'awaitingTransplant'];
 
 const { critical: FIXED_LIMIT, defaultUnit: UNIT } = labTest('creatinine');
+
+const lowestOf = (numbers) => (numbers.length > 0 ? Math.min(...numbers) : null);
 
 function median(numbers) {
   const sorted = [...numbers].sort((a, b) => a - b);
@@ -32,8 +35,15 @@ export function creatinineBaseline(date, earlier) {
     if (result.sign || result.standardValue === 0) continue;
     (age <= RECENT_DAYS ? recent : older).push(result.standardValue);
   }
-  const candidates = older.length > 0 ? [...recent, median(older)] : recent;
-  return candidates.length > 0 ? Math.min(...candidates) : null;
+  return lowestOf(older.length > 0 ? [...recent, median(older)] : recent);
+}
+
+/** Results from before a graft would hold the median so high that its doubling passed unseen. */
+function lowestBaseline(date, earlier, { transplantDate }) {
+  const since = earlier.filter(
+    (result) => !result.onDialysis && result.date > (transplantDate ?? ''),
+  );
+  return lowestOf([earlier, since].flatMap((results) => creatinineBaseline(date, results) ?? []));
 }
 
 function firstReachesLimit(result, previous, profile) {
@@ -44,7 +54,7 @@ function firstReachesLimit(result, previous, profile) {
 /** `{ level, detail }` or null. `earlier` holds the results before this one, oldest first. */
 export function assessCreatinine(result, earlier, profile) {
   if (onDialysis(profile)) return null;
-  const baseline = creatinineBaseline(result.date, earlier);
+  const baseline = lowestBaseline(result.date, earlier, profile);
   const hasRisen = (times) =>
     baseline !== null && crossedLimit(result, { atLeast: roundTo(times * baseline, 6) });
   const rise = () => {

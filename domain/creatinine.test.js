@@ -72,6 +72,20 @@ test('the baseline is the lower of the week’s lowest and the median of days 8 
   assert.equal(creatinineBaseline(TODAY, [result(50, 366), result(40, 3, '<')]), null);
 });
 
+test('a graft’s doubling alerts, whatever the results on dialysis or up to the transplant were', () => {
+  const former = fc.array(fc.integer({ min: 20, max: 3500 }), { maxLength: 12 });
+  fc.assert(
+    fc.property(former, fc.boolean(), (values, onDialysis) => {
+      const before = values.map((value) => ({ ...result(value, 90), onDialysis }));
+      const transplantDate = onDialysis ? null : result(0, 90).date;
+      const profile = { stage: 'postTransplant', transplantDate };
+      const verdict = assessCreatinine(result(200), [...before, result(100, 30)], profile);
+      return verdict?.level === 'critical';
+    }),
+    { seed: 6 },
+  );
+});
+
 test('the phone judges a back-dated report only against results up to its date', () => {
   const items = [{ code: 'creatinine', value: 210, unit: 'µmol/L' }];
   const level = (history) => assessLabItems({ date: TODAY, items }, {}, history)[0].level;

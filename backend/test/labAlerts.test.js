@@ -99,3 +99,25 @@ test('a new stage governs new results, and leaves earlier verdicts as they were'
   assert.deepEqual(await alertsOf(patient), []);
   assert.equal(await isCritical(patient, await creatinine(patient, 0, 210)), true);
 });
+
+test('results from dialysis do not hide the doubling of a graft’s creatinine', async () => {
+  const patient = await people.patient({ stage: 'dialysis', dialysisType: 'hemo' });
+  for (const daysAgo of [210, 180, 150, 120]) await creatinine(patient, daysAgo, 800);
+  await patient.must.put('/me/patient-profile', { ...patient.profile, stage: 'postTransplant' });
+  for (const daysAgo of [60, 30]) await creatinine(patient, daysAgo, 100);
+  await creatinine(patient, 0, 210);
+  assert.deepEqual(
+    (await alertsOf(patient)).map(({ summary }) => summary),
+    ['Creatinine 210 µmol/L, 2.1 times the baseline of 100 µmol/L'],
+  );
+});
+
+test('nor do results from before the transplant that were entered after it', async () => {
+  const patient = await people.patient({
+    stage: 'postTransplant',
+    transplantDate: dateDaysAgo(90),
+  });
+  for (const daysAgo of [180, 150, 120, 90]) await creatinine(patient, daysAgo, 800);
+  await creatinine(patient, 30, 100);
+  assert.equal(await isCritical(patient, await creatinine(patient, 0, 210)), true);
+});

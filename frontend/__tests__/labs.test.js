@@ -54,6 +54,18 @@ test('offline, a doubled creatinine warns from what the phone holds, and the for
   expect((await doctor.must.get('/alerts')).items).toHaveLength(1);
 });
 
+test('the form warns of a graft’s doubled creatinine, though earlier results were on dialysis', async () => {
+  const patient = await people.patient({ stage: 'dialysis' });
+  await addReport(patient, 120, [labItem('creatinine', 800)]);
+  await patient.must.put('/me/patient-profile', { ...patient.profile, stage: 'postTransplant' });
+  await addReport(patient, 30, [labItem('creatinine', 100)]);
+  await openAppAs(patient, '/labs');
+  await tap('Add report');
+  await tap('Same tests as last time');
+  await type('Creatinine result', '210');
+  expect(await screen.findByText(SEEK_CARE)).toBeOnTheScreen();
+});
+
 test.each([
   ['K', 'potassium'],
   ['potasium', 'potassium'],

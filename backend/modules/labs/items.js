@@ -1,5 +1,6 @@
 // Writes a report's items, and keeps every verdict and alert that depends on them true.
 import { randomUUID } from 'node:crypto';
+import { onDialysis } from '../../../domain/accounts.js';
 import { assessLabItem, formatLabValue, standardValueOf } from '../../../domain/labAssessment.js';
 import { testKeyOf } from '../../../domain/labTrend.js';
 import { findPatient } from '../accounts/queries.js';
@@ -58,17 +59,17 @@ function otherCreatinine(trx, report) {
 }
 
 /** Assesses the new rows, and each creatinine after them, since its baseline may have moved. */
-async function assess(trx, report, rows, stored) {
+async function assess(trx, report, rows, stored, { transplantDate }) {
   const [firstTouched] = [...rows, ...stored].filter(isCreatinine).sort(bySequence);
   const others = firstTouched ? await otherCreatinine(trx, report) : [];
   const earlierCreatinine = [];
   const assessed = [];
   for (const row of [...rows, ...others].sort(bySequence)) {
     if (row.reportId === report.id || row.sequence > firstTouched.sequence) {
-      const context = { date: row.date, profile: row, earlierCreatinine };
+      const context = { date: row.date, profile: { ...row, transplantDate }, earlierCreatinine };
       assessed.push({ row, ...assessLabItem(row, context) });
     }
-    if (isCreatinine(row)) earlierCreatinine.push(row);
+    if (isCreatinine(row)) earlierCreatinine.push({ ...row, onDialysis: onDialysis(row) });
   }
   return assessed;
 }
@@ -89,7 +90,7 @@ const toFinding = ({ row, level, summary, emergency }, isNew) => ({
 export async function replaceItems(app, trx, report, items, stored) {
   const patient = await findPatient(trx, report.patientId);
   const rows = toRows(report, items, stored, patient);
-  const assessed = await assess(trx, report, rows, stored);
+  const assessed = await assess(trx, report, rows, stored, patient);
   const own = assessed.filter(({ row }) => row.reportId === report.id);
   const moved = assessed.filter(({ row, note }) => row.reportId !== report.id && row.note !== note);
 

@@ -26,6 +26,7 @@ export function describeItem(row, profile) {
   return {
     ...row,
     critical: row.level === 'critical',
+    onDialysis: onDialysis(row),
     range,
     place: placeInRange(row, range),
     egfr: row.code === 'creatinine' ? egfrOf(row, profile) : null,

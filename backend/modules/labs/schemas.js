@@ -57,6 +57,7 @@ const item = z.object({
   standardValue: optionalNumber,
   refLow: optionalNumber,
   refHigh: optionalNumber,
+  onDialysis: z.boolean(),
   range,
   egfr: z.object({ value: z.number(), category: z.string() }).nullable(),
   ...verdict,
