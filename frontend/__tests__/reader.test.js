@@ -1,8 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 import { Linking, Platform } from 'react-native';
 import { publishItem } from '../../testing/content.js';
+import { useProgress } from '../modules/content/hooks/useProgress';
 import { createReadingPlace, TOP } from '../modules/content/readingPlace';
+import { noteProgress } from '../services/contentProgress';
 import { useOutboxStore } from '../services/outbox';
 import { launchApp, openAppAs, people, phone, setOnline, tap } from '../testing/app';
 
@@ -118,4 +120,16 @@ test('a place reached offline syncs after a restart, unless a newer one is there
   setOnline(true);
   await waitFor(() => expect(waiting()).toEqual([]));
   expect((await progress()).position).toBe(3);
+});
+
+test('reading one item redraws its own card, and no other', async () => {
+  const { patient, doctor, id } = await openArticle();
+  const read = await patient.must.get(`/content/${id}`);
+  const cards = [read, await publishItem(doctor)].map((item) => {
+    const drawn = jest.fn();
+    renderHook(() => drawn(useProgress(item).position));
+    return drawn;
+  });
+  act(() => noteProgress(read, { position: 2 }));
+  expect(cards.map((drawn) => drawn.mock.calls.flat())).toEqual([[0, 2], [0]]);
 });

@@ -7,14 +7,14 @@ import { formatDate } from '../../../services/dates';
 import { useUser } from '../../../services/session';
 import { colors, radius, space, useTextScale } from '../../../theme';
 import { useOpenItem } from '../hooks/useOpenItem';
-import { useProgressOf } from '../hooks/useProgress';
+import { useProgress } from '../hooks/useProgress';
 import { kindAndLength } from '../labels';
 import { Cover } from './Cover';
 import { ProgressLine } from './ProgressLine';
 
 export function ContentCard({ item }) {
   const open = useOpenItem();
-  const progress = useProgressOf()(item);
+  const progress = useProgress(item);
   const { adviser } = useUser();
   const isNew = item.authorId === adviser?.id && !progress.opened;
   return (
@@ -43,7 +43,7 @@ export function ContentCard({ item }) {
 // The small form, for a short list inside a Card.
 export function ContentRow({ item, note }) {
   const open = useOpenItem();
-  const progress = useProgressOf()(item);
+  const progress = useProgress(item);
   const roomForCover = useTextScale() < 1.5;
   return (
     <Card inset onPress={() => open(item.id)}>

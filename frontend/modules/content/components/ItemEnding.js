@@ -6,22 +6,31 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useGo } from '../../../navigation/useGo';
 import { itemQuery } from '../../../services/content';
-import { markUnderstood } from '../../../services/contentProgress';
+import { currentProgress, markUnderstood } from '../../../services/contentProgress';
 import { copiesQuery } from '../../../services/savedCopies';
 import { useUser } from '../../../services/session';
 import { ReportButton } from '../../moderation/components/ReportButton';
+import { useAskAuthor } from '../hooks/useAskAuthor';
+import { useFromProgress } from '../hooks/useProgress';
 
-function Understanding({ item, progress, onAsk }) {
+function Understanding({ item, placeNow = () => currentProgress(item).position }) {
+  const askAt = useAskAuthor(item);
+  const understoodAt = useFromProgress(() => currentProgress(item).understoodAt);
   const seenByDoctor = useUser().adviser?.id === item.authorId;
   return (
     <Card inset title="Was this clear?">
-      {progress.understoodAt ? (
+      {understoodAt ? (
         <Notice tone="good" message="You said that you understand this." />
       ) : (
         <ActionButton icon="check" label="I understand" action={() => markUnderstood(item)} />
       )}
-      {onAsk && (
-        <Button variant="outlined" icon="help-outline" label="I have a question" onPress={onAsk} />
+      {askAt && (
+        <Button
+          variant="outlined"
+          icon="help-outline"
+          label="I have a question"
+          onPress={() => askAt(placeNow())}
+        />
       )}
       {seenByDoctor && <Text variant="muted">Your doctor sees your progress and your answer.</Text>}
     </Card>
@@ -48,14 +57,14 @@ function NextLesson({ item, courseId }) {
   );
 }
 
-export function ItemEnding({ item, courseId, ...props }) {
+export function ItemEnding({ item, courseId, placeNow }) {
   const user = useUser();
   const go = useGo();
   const isStory = item.kind === 'experience';
   const isOwn = item.authorId === user.id;
   return (
     <>
-      {!isStory && user.role === 'patient' && <Understanding item={item} {...props} />}
+      {!isStory && user.role === 'patient' && <Understanding item={item} placeNow={placeNow} />}
       {courseId && <NextLesson item={item} courseId={courseId} />}
       {isStory && !isOwn && !item.hidden && (
         <ReportButton targetType="content" targetId={item.id} />

@@ -5,8 +5,8 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useGo } from '../../../navigation/useGo';
 import { useOnline } from '../../../services/connection';
+import { currentProgress } from '../../../services/contentProgress';
 import { DownloadsLink } from '../../videos/components/Downloads';
-import { useProgressOf } from '../hooks/useProgress';
 import { AdviserWelcome, NoAdviser } from './AdviserWelcome';
 import { LearnFilters } from './LearnFilters';
 import { Shelf } from './Shelf';
@@ -17,14 +17,14 @@ function listTitle({ filters, narrowed }) {
   return filters.adviser ? 'Your doctor’s library' : 'The whole library';
 }
 
+const notDone = (item) => !isLessonDone(currentProgress(item));
+
 export function LearnHeader(learn) {
   const { adviser, filters, narrowed, choose } = learn;
   const online = useOnline();
-  const progressOf = useProgressOf();
-  const notDone = (item) => !isLessonDone(progressOf(item));
   // What was only opened is not begun, and what is recommended is on the shelf above.
   const begun = (item) =>
-    notDone(item) && progressOf(item).fraction > 0 && !(adviser && item.recommendation);
+    notDone(item) && currentProgress(item).fraction > 0 && !(adviser && item.recommendation);
   return (
     <>
       {adviser ? <AdviserWelcome adviser={adviser} /> : <NoAdviser />}

@@ -5,19 +5,19 @@ import { Icon } from '../../../components/Icon';
 import { Stack } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { currentProgress } from '../../../services/contentProgress';
 import { colors, tones } from '../../../theme';
 import { useOpenItem } from '../hooks/useOpenItem';
-import { useProgressOf } from '../hooks/useProgress';
+import { useFromProgress, useProgress } from '../hooks/useProgress';
 import { KIND_ICONS, kindAndLength } from '../labels';
 import { ProgressLine } from './ProgressLine';
 
 export function Lessons({ course }) {
   const open = useOpenItem();
-  const progressOf = useProgressOf();
   const { lessons } = course;
-  const { fraction, finished, position } = progressOf(course);
+  const { fraction, finished, position } = useProgress(course);
   const openLesson = ({ id }) => open(id, { courseId: course.id });
-  const done = lessons.map((lesson) => isLessonDone(progressOf(lesson)));
+  const done = useFromProgress(() => lessons.map(currentProgress).map(isLessonDone));
   function standingOf(at) {
     if (done[at]) return ' · Done';
     return at === position && fraction > 0 ? ' · Next' : '';

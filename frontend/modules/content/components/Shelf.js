@@ -6,6 +6,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { feedQuery } from '../../../services/content';
 import { itemsOf } from '../../../services/queries';
+import { useFromProgress } from '../hooks/useProgress';
 import { ContentRow } from './ContentCard';
 
 const MORE_AT_A_TIME = 10;
@@ -14,7 +15,7 @@ const MORE_AT_A_TIME = 10;
 export function Shelf({ title, icon, filters, first = 3, only = () => true, empty }) {
   const query = useInfiniteQuery(feedQuery(filters));
   const [count, setCount] = useState(first);
-  const items = itemsOf(query.data).filter(only);
+  const items = useFromProgress(() => itemsOf(query.data).filter(only));
   if (items.length === 0 && !empty) return null;
 
   function showMore() {

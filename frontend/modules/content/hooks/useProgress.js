@@ -1,33 +1,40 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import {
   currentProgress,
   discardRefusedProgress,
-  LANE,
   noteProgress,
+  onProgressChange,
   queueProgress,
-  useSeen,
 } from '../../../services/contentProgress';
-import { useOutbox } from '../../../services/outbox';
 import { currentUser, useSession } from '../../../services/session';
 
 const SAVE_DELAY_MS = { video: 5000, other: 1500 };
 
-// Gives a function from any card or item to its progress, unsent progress included.
-export function useProgressOf() {
-  const seen = useSeen();
-  const entries = useOutbox(LANE);
-  return useCallback((item) => currentProgress(item, seen, entries), [seen, entries]);
+// Gives `select()`, which may call currentProgress, and redraws only when its value changes.
+// Progress changes at every paragraph, while the whole feed is still mounted under the reader.
+export function useFromProgress(select) {
+  const last = useRef();
+  return useSyncExternalStore(
+    onProgressChange,
+    () => (last.current = replaceEqualDeep(last.current, select())),
+  );
 }
 
+export const useProgress = (item) => useFromProgress(() => currentProgress(item));
+
 export function useRefusedProgressCleanUp() {
-  const entries = useOutbox(LANE);
-  useEffect(() => discardRefusedProgress(entries), [entries]);
+  useEffect(() => {
+    discardRefusedProgress();
+    return onProgressChange(discardRefusedProgress);
+  }, []);
 }
 
 // `report({position?, watched?})` may be called often. It is saved every few seconds, on `flush()`,
 // and when the screen or the app is left. Neither function changes between renders.
-export function useProgressReporter(item) {
+// The item counts as opened once it is `shown`.
+export function useProgressReporter(item, shown = true) {
   const latest = useRef(item);
   useEffect(() => {
     latest.current = item;
@@ -62,9 +69,12 @@ export function useProgressReporter(item) {
       reporter.flush();
     };
   }, [reporter]);
-  return reporter;
-}
 
-export function useProgress(item) {
-  return { progress: useProgressOf()(item), ...useProgressReporter(item) };
+  useEffect(() => {
+    if (!shown) return;
+    reporter.report({});
+    // Refetching the lists now would take the link from the pictures or the video. Leaving does it.
+    reporter.flush({ quiet: true });
+  }, [reporter, shown]);
+  return reporter;
 }
