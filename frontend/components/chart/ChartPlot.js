@@ -95,7 +95,7 @@ export function ChartPlot({ width, points, band, dateOnly, selected, summary, on
               mutedText: colors.muted,
               typography: {
                 axisLabelSize: fontSize,
-                fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+                fontFamily: Platform.select({ web: '-apple-system, Segoe UI, Roboto, sans-serif' }),
               },
             }}
           />
