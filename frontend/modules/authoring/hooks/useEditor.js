@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { validateForPublishing } from '../../../../domain/content.js';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useGo } from '../../../navigation/useGo';
@@ -36,7 +37,11 @@ export function useEditor(draft) {
   const go = useGo();
   const navigation = useNavigation();
   const [saver] = useState(() => createDraftSaver(draft));
-  const status = useStore(saver.store);
+  // Each key sets the same status again, which must not redraw every field.
+  const status = useStore(
+    saver.store,
+    useShallow((state) => state),
+  );
   const setItem = (item) => saver.store.setState({ item });
 
   const form = useSaveForm({

@@ -8,15 +8,13 @@ import { AttachmentsField } from '../../../components/files/AttachmentsField';
 import { DateField } from '../../../components/form/DateField';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { TextField } from '../../../components/form/TextField';
-import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { SeekCareNotice } from '../../alerts/components/SeekCareNotice';
 import { blankRow } from '../formValues';
 import { useEarlierResults } from '../hooks/useEarlierResults';
 import { useReportForm } from '../hooks/useReportForm';
-import { useWarnings } from '../hooks/useWarnings';
 import { ItemFields } from './ItemFields';
 import { TestPicker } from './TestPicker';
+import { CriticalWarnings, RowWarning, WarningsProvider } from './Warnings';
 
 function QuestionDialog({ title, message, answers, onAnswer, onClose }) {
   return (
@@ -30,12 +28,6 @@ function QuestionDialog({ title, message, answers, onAnswer, onClose }) {
   );
 }
 
-function RowWarning({ warning, brief }) {
-  if (!warning) return null;
-  if (warning.level === 'critical' && !brief) return <SeekCareNotice alert={warning} />;
-  return <Notice tone={warning.level} message={warning.note} />;
-}
-
 export function ReportForm({ stored }) {
   const { form, question } = useReportForm(stored);
   const { lastReport, lastUnitOf, creatinineHistory } = useEarlierResults(stored?.id);
@@ -43,12 +35,6 @@ export function ReportForm({ stored }) {
   const { errors, isSubmitting, isSubmitted } = form.formState;
   // Once Save has been pressed, the patient is looking there, so the full warning moves beside it.
   const triedToSave = isSubmitting || isSubmitted;
-  const warnings = useWarnings({
-    form,
-    stored,
-    creatinineHistory,
-    isSending: isSubmitting || Boolean(form.failure),
-  });
 
   const added = rows.fields.map(testKeyOf);
   const repeatable = lastReport?.items.filter(({ testKey }) => !added.includes(testKey)) ?? [];
@@ -61,7 +47,12 @@ export function ReportForm({ stored }) {
   }
 
   return (
-    <>
+    <WarningsProvider
+      form={form}
+      stored={stored}
+      creatinineHistory={creatinineHistory}
+      isSending={isSubmitting || Boolean(form.failure)}
+    >
       <Card>
         <DateField form={form} name="date" label="Date of the test" />
         <TextField
@@ -90,7 +81,7 @@ export function ReportForm({ stored }) {
           onRemove={() => rows.remove(index)}
           onNext={() => form.setFocus(`items.${index + 1}.value`)}
         >
-          <RowWarning warning={warnings[index]} brief={triedToSave} />
+          <RowWarning index={index} brief={triedToSave} />
         </ItemFields>
       ))}
       <TestPicker
@@ -108,13 +99,9 @@ export function ReportForm({ stored }) {
           hint="Only the results that you type are checked for critical values."
         />
       </Card>
-      {triedToSave &&
-        warnings.map(
-          (warning, index) =>
-            warning?.level === 'critical' && <SeekCareNotice key={index} alert={warning} />,
-        )}
+      {triedToSave && <CriticalWarnings />}
       <SubmitButton form={form} label="Save report" />
       {question && <QuestionDialog {...question} />}
-    </>
+    </WarningsProvider>
   );
 }
