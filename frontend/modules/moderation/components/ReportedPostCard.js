@@ -23,7 +23,7 @@ function Decisions({ report }) {
   );
   if (!post) return state === 'open' && show('Close the reports');
   return (
-    <Grid maxColumns={state === 'open' ? 2 : 1} minWidth={140}>
+    <Grid maxColumns={state === 'open' ? 2 : 1} minWidth={170}>
       {(state === 'open' || post.hidden) && show(post.hidden ? 'Restore' : 'Keep shown')}
       {(state === 'open' || !post.hidden) && (
         <HideButton target={report} label={post.hidden ? 'Keep hidden' : 'Hide now'} />
