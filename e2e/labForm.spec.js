@@ -160,3 +160,14 @@ test('a reply lost on the way neither doubles the report nor drops a correction'
   await expect(text(page, 'Your report is saved.')).toBeVisible();
   expect((await patient.must.get('/labs')).items).toMatchObject([{ items: [{ value: 6.4 }] }]);
 });
+
+test('a save that fails brings the emergency line and the reason into view', async ({ open }) => {
+  const page = await open(await people.patient(), '/labs/new');
+  await addTest(page, 'Potassium', '6,7');
+  await page.context().setOffline(true);
+  await button(page, 'Save report').click();
+  const wholly = { ratio: 1 };
+  await expect(text(page, 'What you entered is kept')).toBeInViewport(wholly);
+  await expect(text(page, 'Go to emergency care now')).toBeInViewport(wholly);
+  await expect(button(page, 'Try again')).toBeInViewport(wholly);
+});

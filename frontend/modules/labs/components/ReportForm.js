@@ -6,13 +6,13 @@ import { Card } from '../../../components/Card';
 import { Dialog } from '../../../components/Dialog';
 import { AttachmentsField } from '../../../components/files/AttachmentsField';
 import { DateField } from '../../../components/form/DateField';
-import { SubmitButton } from '../../../components/form/SubmitButton';
 import { TextField } from '../../../components/form/TextField';
 import { Text } from '../../../components/Text';
 import { blankRow } from '../formValues';
 import { useEarlierResults } from '../hooks/useEarlierResults';
 import { useReportForm } from '../hooks/useReportForm';
 import { ItemFields } from './ItemFields';
+import { SaveSection } from './SaveSection';
 import { TestPicker } from './TestPicker';
 import { CriticalWarnings, RowWarning, WarningsProvider } from './Warnings';
 
@@ -28,7 +28,7 @@ function QuestionDialog({ title, message, answers, onAnswer, onClose }) {
   );
 }
 
-export function ReportForm({ stored }) {
+export function ReportForm({ stored, screenRef }) {
   const { form, question } = useReportForm(stored);
   const { lastReport, lastUnitOf, creatinineHistory } = useEarlierResults(stored?.id);
   const rows = useFieldArray({ control: form.control, name: 'items', keyName: 'key' });
@@ -99,8 +99,9 @@ export function ReportForm({ stored }) {
           hint="Only the results that you type are checked for critical values."
         />
       </Card>
-      {triedToSave && <CriticalWarnings />}
-      <SubmitButton form={form} label="Save report" />
+      <SaveSection form={form} screenRef={screenRef}>
+        {triedToSave && <CriticalWarnings />}
+      </SaveSection>
       {question && <QuestionDialog {...question} />}
     </WarningsProvider>
   );
