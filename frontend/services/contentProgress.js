@@ -8,7 +8,7 @@ import {
 import { discard, enqueue, useOutboxStore } from './outbox';
 import { currentUser } from './session';
 
-export const LANE = 'progress';
+const LANE = 'progress';
 
 // What this device has seen since the app started, so that screens need not wait for the server.
 const seenHere = createStore(() => ({}));

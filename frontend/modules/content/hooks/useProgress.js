@@ -8,6 +8,7 @@ import {
   onProgressChange,
   queueProgress,
 } from '../../../services/contentProgress';
+import { useOutboxStore } from '../../../services/outbox';
 import { currentUser, useSession } from '../../../services/session';
 
 const SAVE_DELAY_MS = { video: 5000, other: 1500 };
@@ -27,7 +28,7 @@ export const useProgress = (item) => useFromProgress(() => currentProgress(item)
 export function useRefusedProgressCleanUp() {
   useEffect(() => {
     discardRefusedProgress();
-    return onProgressChange(discardRefusedProgress);
+    return useOutboxStore.subscribe(discardRefusedProgress);
   }, []);
 }
 
