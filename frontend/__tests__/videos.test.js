@@ -1,16 +1,18 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { lockAsync, unlockAsync } from 'expo-screen-orientation';
-import { publishItem } from '../../testing/content.js';
 import { MINUTE_OF_CAPTIONS, publishVideo } from '../../testing/videos.js';
 import { usePlayerSettings } from '../modules/videos/hooks/usePlayerSettings';
-import { queryClient } from '../services/queries';
-import { signOut } from '../services/accounts';
 import { api } from '../services/api';
-import { sendVideo } from '../services/videoTransport';
-import { launchApp, openAppAs, people, phone, setAppState, setOnline, tap } from '../testing/app';
+import { openAppAs, people, phone, setAppState, setOnline, tap } from '../testing/app';
+import {
+  CLIP,
+  openLesson,
+  playerReady,
+  savedProgress,
+  shows,
+  watchHalfASecond,
+} from '../testing/videos';
 
 jest.mock('expo-screen-orientation', () => ({
   OrientationLock: { LANDSCAPE: 5 },
@@ -18,8 +20,6 @@ jest.mock('expo-screen-orientation', () => ({
   unlockAsync: jest.fn(async () => {}),
 }));
 
-const CLIP = join(__dirname, '../../backend/test/fixtures/videos/minute.mp4');
-const DOWNLOAD = 'Download (0.1 MB)';
 let doctor, item, patient;
 
 beforeAll(async () => {
@@ -31,42 +31,16 @@ beforeEach(async () => {
   patient = await people.patient();
 });
 
-const playerReady = (other) =>
-  waitFor(() => expect(phone.player !== other && phone.player?.status).toBe('readyToPlay'));
-const shows = (testId, words) =>
-  waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(words));
-const savedProgress = async () => (await patient.must.get(`/content/${item.id}`)).progress;
 const leaveAt = (position, watched) =>
   patient.must.put(`/content/${item.id}/progress`, {
     position,
     watched,
     at: new Date().toISOString(),
   });
-const videoFiles = () => [...phone.files.keys()].filter((uri) => uri.includes('/videos/'));
-const never = () => new Promise(() => {});
-
-async function openLesson() {
-  await openAppAs(patient, `/learn/${item.id}`);
-  await playerReady();
-}
-
-async function restartOffline() {
-  setOnline(false);
-  await launchApp('/me');
-  queryClient.clear();
-  await AsyncStorage.removeItem(`user:${patient.id}:queries`);
-  await launchApp('/learn');
-}
-
-async function watchHalfASecond() {
-  await tap('Play');
-  phone.player.advance(0.5);
-  await tap('Pause');
-}
 
 describe('the player', () => {
   test('streams with the token and waits to be started, also after a change of speed', async () => {
-    await openLesson();
+    await openLesson(patient, item);
     expect(phone.player.source.headers).toEqual({ Authorization: `Bearer ${patient.token}` });
     await tap('Speed 1×');
     await tap('1.5× faster', 'radio');
@@ -79,7 +53,7 @@ describe('the player', () => {
   });
 
   test('does not start to sound after the app is left while it buffers', async () => {
-    await openLesson();
+    await openLesson(patient, item);
     await tap('Play');
     act(() => phone.player.stall());
     setAppState('background');
@@ -88,7 +62,7 @@ describe('the player', () => {
   });
 
   test('moves by button, seek bar and transcript, and the caption follows', async () => {
-    await openLesson();
+    await openLesson(patient, item);
     await tap('Ahead 10 seconds');
     await shows('caption', 'Step 4 of the lesson.');
     await tap(/Step 11 of/);
@@ -104,7 +78,7 @@ describe('the player', () => {
 
   test('resumes where it was left, and counts only distinct seconds played', async () => {
     await leaveAt(20);
-    await openLesson();
+    await openLesson(patient, item);
     expect(phone.player.currentTime).toBe(20);
     await watchHalfASecond();
     await tap(/Step 11 of/);
@@ -116,13 +90,13 @@ describe('the player', () => {
       [30, 30.5],
     ];
     await waitFor(async () =>
-      expect(await savedProgress()).toMatchObject({ position: 30.5, watched }),
+      expect(await savedProgress(patient, item)).toMatchObject({ position: 30.5, watched }),
     );
   });
 
   test('starts a finished video over', async () => {
     await leaveAt(60, [[0, 60]]);
-    await openLesson();
+    await openLesson(patient, item);
     await shows('elapsed', '0:00');
     expect(phone.player.currentTime).toBe(0);
   });
@@ -130,7 +104,7 @@ describe('the player', () => {
   test('carries on at the same second and speed after a dropped connection', async () => {
     usePlayerSettings.setState({ speed: 0.75 });
     await leaveAt(20);
-    await openLesson();
+    await openLesson(patient, item);
     await tap('Play');
     const first = phone.player;
     setOnline(false);
@@ -143,7 +117,7 @@ describe('the player', () => {
 
   test('replaces a stream that hangs without an error', async () => {
     await leaveAt(20);
-    await openLesson();
+    await openLesson(patient, item);
     await tap('Play');
     const first = phone.player;
     act(() => first.stall());
@@ -152,14 +126,14 @@ describe('the player', () => {
   });
 
   test('shows Play again when the phone itself pauses it', async () => {
-    await openLesson();
+    await openLesson(patient, item);
     await tap('Play');
     act(() => phone.player.pause());
     expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 
   test('keeps its player and captions in full screen, and turns the phone back after', async () => {
-    await openLesson();
+    await openLesson(patient, item);
     const { player } = phone;
     await tap('Full screen');
     expect(lockAsync).toHaveBeenCalled();
@@ -167,129 +141,6 @@ describe('the player', () => {
     await tap('Close full screen');
     expect(unlockAsync).toHaveBeenCalled();
     expect(phone.player).toBe(player);
-  });
-});
-
-describe('a download', () => {
-  async function download() {
-    await openLesson();
-    await tap(DOWNLOAD);
-    await screen.findByText(/On this phone/);
-  }
-
-  test('plays with its captions after a restart with no connection and no cache', async () => {
-    await download();
-    const streamed = phone.player;
-    await restartOffline();
-    await tap('Downloaded videos (1)');
-    await tap(/A short lesson/);
-    await playerReady(streamed);
-    expect(phone.files.get(phone.player.source.uri).length).toBe(item.video.size);
-    await shows('caption', 'Step 1 of the lesson.');
-
-    await watchHalfASecond();
-    setOnline(true);
-    await waitFor(async () => expect((await savedProgress()).watched).toEqual([[0, 0.5]]));
-  });
-
-  test('is in the Saved list with no connection, and plays from there', async () => {
-    await download();
-    const streamed = phone.player;
-    await restartOffline();
-    await tap('Show saved');
-    await tap(/A short lesson/);
-    await playerReady(streamed);
-    expect(phone.files.has(phone.player.source.uri)).toBe(true);
-    await tap('Play');
-    expect(phone.player.playing).toBe(true);
-  });
-
-  test('plays as a lesson of a saved course, which is worked through offline', async () => {
-    const article = await publishItem(doctor, { title: 'First read this' });
-    const lessonIds = [article.id, item.id];
-    const course = await publishItem(doctor, { kind: 'course', title: 'Two steps', lessonIds });
-    await download();
-    const streamed = phone.player;
-    await launchApp(`/learn/${course.id}`);
-    await tap('Save');
-    await screen.findByText('The text is ready to read offline.');
-
-    await restartOffline();
-    await tap('Show saved');
-    await tap(/Two steps/);
-    await tap('Start the course');
-    await screen.findByText('Three.');
-    await tap('I understand');
-    await tap('Next lesson');
-    await playerReady(streamed);
-    await shows('caption', 'Step 1 of the lesson.');
-    await tap('Back to the course');
-    await screen.findByText('1 of 2 lessons done');
-
-    setOnline(true);
-    const progress = async () => (await patient.must.get(`/content/${course.id}`)).progress;
-    await waitFor(async () => expect((await progress()).fraction).toBe(0.5));
-  });
-
-  test('shows its progress, and cancelling leaves nothing', async () => {
-    phone.halfway = never;
-    await openLesson();
-    await tap(DOWNLOAD);
-    await screen.findByText(/^(49|50)% of 0.1 MB/);
-    await tap('Cancel download');
-    await screen.findByRole('button', { name: DOWNLOAD });
-    expect(videoFiles()).toEqual([]);
-  });
-
-  test('that is cut off says so, keeps no part and can be tried again', async () => {
-    phone.halfway = () => Promise.reject(new Error('Connection reset'));
-    await openLesson();
-    await tap(DOWNLOAD);
-    await screen.findByText(/The download stopped/);
-    expect(videoFiles()).toEqual([]);
-    phone.halfway = null;
-    await tap(DOWNLOAD);
-    await screen.findByText(/On this phone/);
-  });
-
-  test('is refused when the phone is nearly full', async () => {
-    phone.freeBytes = 2 ** 20;
-    await openLesson();
-    await tap(DOWNLOAD);
-    expect(await screen.findByText(/not have enough free space/)).toBeOnTheScreen();
-  });
-
-  test('can be removed', async () => {
-    await download();
-    await tap('Remove download');
-    await tap('Remove');
-    await screen.findByRole('button', { name: DOWNLOAD });
-    expect(videoFiles()).toEqual([]);
-  });
-
-  test.each(['finished', 'under way'])('that is %s is wiped at sign-out', async (state) => {
-    if (state === 'under way') phone.halfway = never;
-    await openLesson();
-    await tap(DOWNLOAD);
-    await screen.findByText(/On this phone|(49|50)% of/);
-    await act(() => signOut());
-    await waitFor(() => expect(videoFiles()).toEqual([]));
-  });
-});
-
-test("an upload is sent from the phone's disk, and a refusal gives the server's reason", async () => {
-  await openAppAs(doctor, '/me');
-  await screen.findByText(doctor.displayName);
-  phone.files
-    .set('file:///cache/clip.mp4', readFileSync(CLIP))
-    .set('file:///cache/notes.mp4', readFileSync(__filename));
-  const onProgress = jest.fn();
-  const send = (name) => sendVideo({ uri: `file:///cache/${name}` }, { onProgress });
-  expect(await send('clip.mp4')).toMatchObject({ state: 'processing', durationSeconds: 60 });
-  expect(onProgress).toHaveBeenCalledWith(0.5);
-  await expect(send('notes.mp4')).rejects.toMatchObject({
-    message: expect.stringMatching(/not a video/),
-    retryable: false,
   });
 });
 
