@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -7,6 +7,7 @@ import { gatheredLookUp } from '../database/gathered.js';
 import { HOUR_MS } from '../../domain/calendar.js';
 import { nowIso } from '../database/queries.js';
 import { HttpError, invalid } from '../http/errors.js';
+import { writeThrough } from './writeThrough.js';
 
 export const FILES_FOLDER = 'files';
 export const FORM_OVERHEAD_BYTES = 64 * 1024;
@@ -68,7 +69,7 @@ export function createMediaStore(app) {
       const options = { limits: { fileSize: maxBytes }, throwFileSizeLimit: false };
       const part = request.isMultipart() && (await request.file(options));
       if (!part) throw invalid({ file: 'Choose a file to send.' });
-      const output = createWriteStream(path);
+      const output = writeThrough(path);
       await pipeline(part.file, output);
       if (part.file.truncated) throw tooLarge(maxBytes);
       return { path, name: cleanName(part.filename), size: output.bytesWritten };

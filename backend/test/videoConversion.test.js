@@ -9,7 +9,9 @@ import { peopleOn } from '../../testing/people.js';
 import { startServerProcess, tempFolder } from '../../testing/serverProcess.js';
 import { preparedVideo, uploadVideo } from '../../testing/videos.js';
 import { hasFfmpeg } from '../modules/videos/pipeline/ffmpeg.js';
+import { runStep } from '../modules/videos/pipeline/runStep.js';
 import { eventually, testServer } from './support/server.js';
+import { cannotMount, mountSmallDisk } from './support/smallDisk.js';
 import { clip, clipPath } from './support/videos.js';
 
 const skip = !(await hasFfmpeg()) && 'ffmpeg is not installed';
@@ -134,6 +136,23 @@ test(
     assert.equal((await doctor.get(`/files/${key}`)).status, 404);
   },
 );
+
+for (const name of ['rotated.mov', 'vp9.webm']) {
+  test(
+    `a full disk is not blamed on ${name}, which is prepared once there is space`,
+    { skip: skip || cannotMount },
+    async (t) => {
+      const disk = mountSmallDisk();
+      t.after(disk.remove);
+      const [converted, target] = ['converted', 'target'].map((file) => join(disk.folder, file));
+      const prepare = () => runStep('prepare', { source: clipPath(name), converted, target }, {});
+      disk.fill();
+      await assert.rejects(prepare(), /ENOSPC/);
+      disk.free();
+      assert.equal(Math.round((await prepare()).durationSeconds), 3);
+    },
+  );
+}
 
 test(
   'a conversion survives a killed server, and the raw upload is never served',

@@ -41,11 +41,11 @@ export function schedulePreparation(app) {
 
 async function prepare(app, video, shutdown) {
   const { key, ownerId, name } = video;
-  const [target, coverTarget] = [app.media.tempPath(), app.media.tempPath()];
+  const [converted, target, coverTarget] = Array.from({ length: 3 }, app.media.tempPath);
   try {
     const limits = { signal: shutdown, timeoutMs: LONGEST_PREPARATION_MS };
     const source = app.media.pathOf(video.sourceKey);
-    const facts = await runStep('prepare', { source, target }, limits);
+    const facts = await runStep('prepare', { source, converted, target }, limits);
     const { hasCover } = await runStep('cover', { ...facts, target, coverTarget }, limits);
     const { size } = await app.media.keep({
       key,
@@ -58,7 +58,7 @@ async function prepare(app, video, shutdown) {
     const coverKey = hasCover ? (await app.media.keep(cover)).key : null;
     await finish(app, video, { ...facts, size, coverKey, state: 'ready' });
   } finally {
-    for (const path of [target, coverTarget]) await rm(path, { force: true });
+    for (const path of [converted, target, coverTarget]) await rm(path, { force: true });
   }
 }
 

@@ -1,5 +1,8 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
+import { writeThrough } from '../../../services/writeThrough.js';
 import { DAMAGED, VideoRefusal } from './refusal.js';
 
 const run = promisify(execFile);
@@ -27,6 +30,20 @@ export function hasFfmpeg() {
   );
 }
 
+// We write ffmpeg's output ourselves: it ends with the same code for a full disk as for a bad file.
+async function runInto(target, options, signal) {
+  const ffmpeg = spawn('ffmpeg', [...options, '-'], {
+    signal,
+    stdio: ['ignore', 'pipe', 'ignore'],
+  });
+  const [[code, killedBy]] = await Promise.all([
+    once(ffmpeg, 'close'),
+    pipeline(ffmpeg.stdout, writeThrough(target)),
+  ]);
+  if (code !== 0) throw Object.assign(new Error(`ffmpeg ended with ${killedBy ?? code}`), { code });
+}
+
+// Gives an MP4 in fragments, the only kind that can go through a pipe.
 export async function convert(source, target, signal) {
   try {
     const colour = (await isHdr(source, signal)) ? TONE_MAP : TO_BT709;
@@ -37,11 +54,9 @@ export async function convert(source, target, signal) {
       ...['-maxrate', '2M', '-bufsize', '4M', '-g', '60', '-threads', '2'],
       ...['-color_primaries', 'bt709', '-color_trc', 'bt709', '-colorspace', 'bt709'],
       ...['-color_range', 'tv', '-c:a', 'aac', '-b:a', '96k', '-ac', '2', '-ar', '48000'],
-      ...['-movflags', '+faststart', '-f', 'mp4'],
+      ...['-movflags', 'frag_keyframe+delay_moov', '-f', 'mp4'],
     ];
-    await run('ffmpeg', [...QUIET, '-threads', '2', ...input(source), ...options, target], {
-      signal,
-    });
+    await runInto(target, [...QUIET, '-threads', '2', ...input(source), ...options], signal);
   } catch (error) {
     // An exit code is ffmpeg's verdict on the file. Anything else, such as a signal, is not.
     throw Number.isInteger(error.code) && error.code !== 255

@@ -14,9 +14,10 @@ export async function inspect({ source }) {
 }
 
 // Writes the file that is served.
-export async function prepare({ source, target }, signal) {
+export async function prepare({ source, converted, target }, signal) {
   const upload = await inspect({ source });
-  await (upload.method === 'copy' ? remux(source, target) : convert(source, target, signal));
+  if (upload.method === 'convert') await convert(source, converted, signal);
+  await remux(upload.method === 'convert' ? converted : source, target);
   const { playable, durationSeconds, width, height } = await probe(target);
   if (!playable || fallsShort(durationSeconds, upload.durationSeconds)) {
     throw new VideoRefusal(DAMAGED);
