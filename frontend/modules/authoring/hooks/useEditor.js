@@ -21,6 +21,8 @@ export const draftQuery = ({ id, kind }, editorKey) => ({
   queryKey: ['draft', editorKey],
   gcTime: 0,
   networkMode: 'always',
+  // 'always' turns this off, which would leave an editor opened offline on its error.
+  refetchOnReconnect: true,
   async queryFn() {
     const kept = await keptDraft(id).read();
     const item = await fetchContent(id).catch((error) => {
