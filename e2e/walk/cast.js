@@ -55,12 +55,22 @@ async function addLibrary(patient, doctor) {
   return { article, video, course };
 }
 
+// A full practice, in which one patient in ten has an open alert.
+async function addPractice(people, doctor) {
+  for (let n = 1; n < 200; n += 1) {
+    const patient = await people.patient({ displayName: `Patient ${n}` });
+    await people.bind(patient, doctor);
+    if (n % 10 === 0) await patient.must.post('/vitals', highPressure());
+  }
+}
+
 export async function makeCast(people) {
   const { patient, doctor } = await boundPair(
     people,
     { displayName: 'Margarethe Featherstonehaugh-Okonkwo' },
     { displayName: 'Dr 欧阳明华 Ouyang Minghua', hospital: HOSPITAL, bio: NOTE },
   );
+  await addPractice(people, doctor);
   const record = await addRecord(patient, doctor);
   const session = await doctor.must.post('/schedule', clinicSession());
   const consultation = await consult(patient, doctor, { labReportIds: [record.labReport.id] });
