@@ -34,7 +34,6 @@ async function addServices(app, settings, print) {
   app.decorate('database', database);
   app.decorate('db', database.db);
   app.decorate('write', database.write);
-  app.decorate('writeOne', database.writeOne);
   app.decorate('keyedHash', loadKeyedHash(settings.dataDir));
   app.decorate('messenger', createMessenger(settings, print));
   app.decorate('jobs', createJobs(app));

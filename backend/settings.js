@@ -42,6 +42,7 @@ const environment = z.object({
   SMTP_URL: url(/^smtps?$/, 'smtp://user:password@host:587').optional(),
   MAIL_FROM: z.email('must be an e-mail address').optional(),
   SMS_GATEWAY_URL: url(/^https?$/, 'https://relay.example.org/send').optional(),
+  RELAY_TIMEOUT_SECONDS: wholeNumber(1, 300).default(60),
   DEFAULT_COUNTRY: z
     .string()
     .toUpperCase()
@@ -87,6 +88,7 @@ export function readSettings(variables) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}`,
     smsGatewayUrl: env.SMS_GATEWAY_URL,
+    relayTimeoutMs: env.RELAY_TIMEOUT_SECONDS * 1000,
     defaultCountry: env.DEFAULT_COUNTRY,
     publicUrl,
     trustProxy: trustedProxies(env.TRUST_PROXY),

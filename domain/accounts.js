@@ -83,5 +83,13 @@ export function validateDoctorProfile(profile) {
   });
 }
 
+/** A doctor as they will be once a moderator has approved any details that are waiting. */
+export const withNewDetails = (doctor) => ({
+  ...doctor,
+  displayName: doctor.newDisplayName ?? doctor.displayName,
+  hospital: doctor.newHospital ?? doctor.hospital,
+  licenseFileKey: doctor.newLicenseFileKey ?? doctor.licenseFileKey,
+});
+
 export const validateRejection = ({ reason }) =>
   withoutBlanks({ reason: textProblem(reason, REJECTION_REASON_LIMIT) });

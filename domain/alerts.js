@@ -1,27 +1,21 @@
-// What happens to a critical alert, where it sorts and what is said about it.
+// What happens to a critical alert, and where it sorts.
 // Whether a value is critical is decided in vitals.js and the lab rules.
 import { DAY_MS } from './calendar.js';
 
 const PAST_RESULT_DAYS = 7;
-
-export const REMINDER_DELAY_MS = 15 * 60 * 1000;
-export const SEEK_CARE = 'Seek care promptly; this app is not an emergency service.';
-export const EMERGENCY = 'Go to emergency care now';
-
-export const DELIVERY = {
-  unsent: 'Your doctor has not been told yet',
-  sent: 'Sent to your doctor. Do not wait for a reply',
-  seen: 'Seen by your doctor',
-  noDoctor: 'No doctor is linked to you. Contact your clinic yourself',
-  closedAlone: 'No doctor was linked to you at the time',
-};
+export const HISTORY_DAYS = 90;
 
 export const isPlainDate = (measuredAt) => !measuredAt.includes('T');
 
-/** A reading's instant is compared with `now`; a report's plain date with the patient's `today`. */
-export function isPastResult(measuredAt, now, today) {
-  const reference = isPlainDate(measuredAt) ? Date.parse(today) : now.getTime();
-  return reference - Date.parse(measuredAt) > PAST_RESULT_DAYS * DAY_MS;
+/**
+ * Gives `{pastResult, history}`. A reading's instant is compared with `now`, and a report's plain
+ * date with the patient's `today`. `latestAt` is when their latest result of that test was taken.
+ */
+export function ageOf({ measuredAt, latestAt }, { now, today }) {
+  const reference = isPlainDate(measuredAt) ? Date.parse(today) : Number(now);
+  const days = (reference - Date.parse(measuredAt)) / DAY_MS;
+  const pastResult = days > PAST_RESULT_DAYS;
+  return { pastResult, history: pastResult && (days > HISTORY_DAYS || latestAt > measuredAt) };
 }
 
 /**
@@ -42,62 +36,55 @@ export function alertChange(alert, finding) {
   return alert.summary === finding.summary ? null : 'reword';
 }
 
-/** The columns that an acknowledgement sets. The first one's time is kept. */
-export function acknowledgement(alert, { role, hasAdviser }, at) {
-  if (role === 'doctor') return { doctorAckAt: alert.doctorAckAt ?? at, state: 'acknowledged' };
+/** The columns that an acknowledgement sets. The first one's time and doctor are kept. */
+export function acknowledgement(alert, { id, role, hasAdviser }, at) {
+  if (role === 'doctor') {
+    return alert.doctorAckAt ? {} : { doctorAckAt: at, doctorAckBy: id, state: 'acknowledged' };
+  }
   return {
     patientAckAt: alert.patientAckAt ?? at,
     state: hasAdviser ? alert.state : 'acknowledged',
   };
 }
 
-const URGENCIES = ['withdrawn', 'past', 'haemodialysis', 'critical', 'emergency'];
+// A place in this list is stored, so a change needs a migration.
+const URGENCIES = ['history', 'withdrawn', 'past', 'haemodialysis', 'critical', 'emergency'];
+
+export const isWithdrawn = (alert) => Boolean(alert.valueCorrected || alert.sourceDeleted);
 
 export function urgencyOf(alert) {
-  if (alert.valueCorrected || alert.sourceDeleted) return 'withdrawn';
+  if (alert.history) return 'history';
+  if (isWithdrawn(alert)) return 'withdrawn';
   if (alert.pastResult) return 'past';
   if (alert.emergency) return 'emergency';
   return alert.routineHaemodialysis ? 'haemodialysis' : 'critical';
 }
 
-/** Lists sort by this, highest first, and then by newest. An acknowledged alert has 0. */
-export const priorityOf = (alert) =>
-  alert.state === 'open' ? URGENCIES.indexOf(urgencyOf(alert)) + 1 : 0;
+/** The patient's banner goes by this, highest first, whatever the doctor has done. */
+export const rankOf = (alert) => URGENCIES.indexOf(urgencyOf(alert));
 
-export const urgencyAt = (priority) => URGENCIES[priority - 1] ?? null;
+/** Lists sort by this, highest first, and then by newest. A closed alert has 0. */
+export const priorityOf = (alert) => (alert.state === 'open' ? rankOf(alert) : 0);
+
+export const urgencyAt = (priority) => (priority > 0 ? URGENCIES[priority] : null);
 
 export const needsEmergencyCare = (alert) => urgencyOf(alert) === 'emergency';
 
-export function alertMarks(alert) {
-  return [
-    alert.pastResult && 'past result',
-    alert.valueCorrected && 'value corrected',
-    alert.sourceDeleted && 'reading deleted',
-  ].filter(Boolean);
-}
+/** It asks for no care now, so the patient gets a note in place of the warning. */
+export const isCalm = (alert) => Boolean(alert.history) || isWithdrawn(alert);
 
-export function correctionText({ valueCorrected, valueText, correctedValue }) {
-  if (!valueCorrected) return null;
-  return correctedValue === valueText
-    ? `${valueText} is no longer critical, because a related entry changed`
-    : `Entered as ${valueText}, corrected to ${correctedValue}`;
-}
-
-/** What the patient may truthfully be told about their doctor. `unsent` alerts are on the phone. */
-export function deliveryStatus(alert, hasAdviser) {
-  if (alert.doctorAckAt) return DELIVERY.seen;
-  if (!hasAdviser) return DELIVERY.noDoctor;
-  if (alert.unsent) return DELIVERY.unsent;
-  return alert.state === 'open' ? DELIVERY.sent : DELIVERY.closedAlone;
-}
+/** The adviser is sent messages about it until this stops being true. */
+export const awaitsAdviser = (alert) =>
+  alert.state === 'open' && !alert.pastResult && !isWithdrawn(alert);
 
 /**
- * The banner's alert and how many others wait behind it. `unsent` is oldest first, as queued, and
- * comes before anything stored because only the patient knows of it. `stored` is newest first.
+ * The banner's alert, the most urgent of `alerts` (which are newest first among equals), and how
+ * many others there are. `unlisted` counts those beyond the list, as `{warnings, notes}`.
+ * Beside a warning, only warnings count.
  */
-export function bannerOf({ unsent, stored, storedTotal }) {
-  const alert = unsent.at(-1) ?? stored[0];
-  return alert ? { alert, others: unsent.length + storedTotal - 1 } : null;
+export function bannerOf(alerts, unlisted) {
+  if (alerts.length === 0) return null;
+  const alert = alerts.reduce((top, each) => (rankOf(each) > rankOf(top) ? each : top));
+  const alike = alerts.filter((each) => isCalm(each) === isCalm(alert));
+  return { alert, others: alike.length - 1 + unlisted[isCalm(alert) ? 'notes' : 'warnings'] };
 }
-
-export const otherAlertsText = (count) => `${count} more ${count === 1 ? 'alert' : 'alerts'}`;

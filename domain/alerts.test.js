@@ -3,15 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import {
   acknowledgement,
+  ageOf,
   alertChange,
-  alertMarks,
   bannerOf,
-  correctionText,
-  deliveryStatus,
-  isPastResult,
   needsEmergencyCare,
   priorityOf,
 } from './alerts.js';
+import { alertMarks, correctionText, statusLine } from './alertWords.js';
 
 const AT = '2026-03-10T08:00:00.000Z';
 const finding = {
@@ -43,13 +41,23 @@ for (const [sentence, alert, next, change] of [
   test(sentence, () => assert.equal(alertChange(alert, next), change));
 }
 
+const ageOn = (today, measuredAt, latestAt) =>
+  ageOf({ measuredAt, latestAt }, { now: new Date(AT), today });
+
 test('A result is past only when it is over 7 days old', () => {
-  const now = new Date(AT);
-  assert.equal(isPastResult('2026-03-03T08:00:00.000Z', now, '2026-03-10'), false);
-  assert.equal(isPastResult('2026-03-03T07:59:59.999Z', now, '2026-03-10'), true);
-  assert.equal(isPastResult('2026-03-03', now, '2026-03-10'), false);
-  assert.equal(isPastResult('2026-03-02', now, '2026-03-10'), true);
-  assert.equal(isPastResult('2026-03-02', now, '2026-03-09'), false);
+  assert.equal(ageOn('2026-03-10', '2026-03-03T08:00:00.000Z').pastResult, false);
+  assert.equal(ageOn('2026-03-10', '2026-03-03T07:59:59.999Z').pastResult, true);
+  assert.equal(ageOn('2026-03-10', '2026-03-03').pastResult, false);
+  assert.equal(ageOn('2026-03-10', '2026-03-02').pastResult, true);
+  assert.equal(ageOn('2026-03-09', '2026-03-02').pastResult, false);
+});
+
+test('A past result is history when it is over 90 days old, or a later one follows it', () => {
+  assert.equal(ageOn('2026-03-10', '2025-12-10').history, false);
+  assert.equal(ageOn('2026-03-10', '2025-12-09').history, true);
+  assert.equal(ageOn('2026-03-10', '2026-03-01', '2026-03-01').history, false);
+  assert.equal(ageOn('2026-03-10', '2026-03-01', '2026-03-02').history, true);
+  assert.equal(ageOn('2026-03-10', '2026-03-03', '2026-03-10').history, false);
 });
 
 test('A past, corrected or deleted result has no emergency line', () => {
@@ -83,13 +91,24 @@ test('A corrected alert shows its mark and both values', () => {
   assert.equal(correctionText(open), null);
 });
 
-test('The delivery status says only what is true', () => {
-  assert.equal(deliveryStatus({ unsent: true }, true), 'Your doctor has not been told yet');
-  assert.equal(deliveryStatus(open, true), 'Sent to your doctor. Do not wait for a reply');
-  assert.equal(deliveryStatus({ ...open, doctorAckAt: AT }, true), 'Seen by your doctor');
-  assert.match(deliveryStatus(open, false), /^No doctor is linked/);
-  assert.match(deliveryStatus({ unsent: true }, false), /^No doctor is linked/);
-  assert.match(deliveryStatus({ state: 'acknowledged' }, true), /^No doctor was linked/);
+const ADVISER = { displayName: 'Dr B' };
+const lineAfter = (minutes, changes, adviser = ADVISER) =>
+  statusLine({ ...open, raisedAt: AT, ...changes }, adviser, Date.parse(AT) + minutes * 60_000)
+    .text;
+
+test('The status line says only what happened, and names the doctor', () => {
+  assert.equal(lineAfter(20, { unsent: true }), 'Dr B has not been told yet');
+  assert.equal(lineAfter(0, {}), 'Sent to Dr B in the app. Do not wait for a reply');
+  assert.equal(lineAfter(14.9, { messagedAt: AT }), 'Sent to Dr B. Do not wait for a reply');
+  assert.match(lineAfter(15, { messagedAt: AT }), /^Not seen yet, call your clinic. Dr B/);
+  assert.match(lineAfter(0, { undeliverable: true }), /^Not seen yet, call your clinic.*Dr B$/);
+  assert.equal(lineAfter(20, { doctorAckAt: AT, doctorName: 'Dr A' }), 'Seen by Dr A');
+  assert.match(lineAfter(0, {}, null), /^No doctor is linked/);
+  assert.match(lineAfter(0, { unsent: true }, null), /^No doctor is linked/);
+  assert.match(lineAfter(0, { state: 'acknowledged' }), /^No doctor was linked/);
+  assert.match(lineAfter(20, { history: true }), /^This was critical at the time/);
+  assert.equal(lineAfter(20, { valueCorrected: true }), 'Dr B can see this change');
+  assert.match(lineAfter(0, { sourceDeleted: true, unsent: true }), /not been told of this change/);
 });
 
 test('The adviser closes an alert, or the patient where there is none', () => {
@@ -99,16 +118,16 @@ test('The adviser closes an alert, or the patient where there is none', () => {
   assert.equal(stateAfter({ role: 'doctor' }), 'acknowledged');
 });
 
-test('The banner shows the latest alert, unsent first, and counts the others', () => {
-  assert.equal(bannerOf({ unsent: [], stored: [], storedTotal: 0 }), null);
-  assert.deepEqual(bannerOf({ unsent: [], stored: ['b', 'a'], storedTotal: 5 }), {
-    alert: 'b',
-    others: 4,
-  });
-  assert.deepEqual(bannerOf({ unsent: ['c', 'd'], stored: ['b'], storedTotal: 1 }), {
-    alert: 'd',
-    others: 2,
-  });
+test('The banner shows the most urgent alert, newest first among equals, and counts the rest', () => {
+  const unlisted = { warnings: 2, notes: 30 };
+  const [newer, older] = [
+    { ...open, id: 'newer' },
+    { ...open, id: 'older' },
+  ];
+  const history = { ...open, history: true };
+  assert.equal(bannerOf([], unlisted), null);
+  assert.deepEqual(bannerOf([corrected, newer, older], unlisted), { alert: newer, others: 3 });
+  assert.deepEqual(bannerOf([history, corrected], unlisted), { alert: corrected, others: 31 });
 });
 
 const seeded = { seed: 7, numRuns: 300 };
@@ -137,8 +156,21 @@ test('In any order of acknowledgements, only the doctor makes it seen or clears 
       );
       const seen = roles.includes('doctor');
       assert.equal(alert.state === 'acknowledged', seen);
-      assert.equal(deliveryStatus(alert, true) === 'Seen by your doctor', seen);
+      assert.equal(statusLine(alert, ADVISER, 0).status === 'seen', seen);
       assert.equal(alert.doctorAckAt, seen ? `at ${roles.indexOf('doctor')}` : undefined);
+    }),
+    seeded,
+  );
+});
+
+test('Nothing ever covers an emergency, wherever it stands in the list', () => {
+  const marks = ['pastResult', 'history', 'valueCorrected', 'sourceDeleted', 'unsent'];
+  const other = fc.record(Object.fromEntries(marks.map((mark) => [mark, fc.boolean()])));
+  const emergency = { emergency: true, state: 'acknowledged' };
+  fc.assert(
+    fc.property(fc.array(other), fc.array(other), (before, after) => {
+      const { alert } = bannerOf([...before, emergency, ...after], { warnings: 0, notes: 0 });
+      assert.equal(alert, emergency);
     }),
     seeded,
   );

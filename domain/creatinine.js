@@ -53,7 +53,8 @@ function firstReachesLimit(result, previous, profile) {
 
 /** `{ level, detail }` or null. `earlier` holds the results before this one, oldest first. */
 export function assessCreatinine(result, earlier, profile) {
-  if (onDialysis(profile)) return null;
+  // A result from before the graft says nothing about the kidney that the patient has now.
+  if (onDialysis(profile) || result.date <= (profile.transplantDate ?? '')) return null;
   const baseline = lowestBaseline(result.date, earlier, profile);
   const hasRisen = (times) =>
     baseline !== null && crossedLimit(result, { atLeast: roundTo(times * baseline, 6) });

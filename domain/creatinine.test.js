@@ -37,6 +37,12 @@ test('at CKD 5 or awaiting a transplant, only a doubling alerts', () => {
   }
 });
 
+test('a result up to the transplant date never alerts', () => {
+  const profile = { stage: 'postTransplant', transplantDate: result(0, 5).date };
+  const levelOf = (daysAgo) => assessCreatinine(result(820, daysAgo), [], profile)?.level;
+  assert.deepEqual([6, 5, 4].map(levelOf), [undefined, undefined, 'critical']);
+});
+
 test('1.5 times baseline is advisory, and 1.2 times after a transplant', () => {
   const second = (value, stage) => monthly([100, value], { stage })[1];
   assert.deepEqual(

@@ -1,6 +1,6 @@
 import { describe, beforeEach } from 'node:test';
 import fc from 'fast-check';
-import { clockIn } from '../backend/modules/medications/queries.js';
+import { clockIn } from '../backend/services/clock.js';
 import { deviceClock } from '../domain/calendar.js';
 
 export const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'];

@@ -9,14 +9,16 @@ import { openSqlite } from './sqlite.js';
 export const SQLITE_FILE = 'database.sqlite';
 const MIGRATIONS = new URL('./migrations/', import.meta.url);
 
-async function migrate(db) {
+const migrateTo = (last) => async (db) => {
   const provider = { getMigrations: async () => Object.fromEntries(await loadFolder(MIGRATIONS)) };
   const migrator = new Migrator({ db, provider, allowUnorderedMigrations: true });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error;
-}
+};
 
-export async function openDatabase({ databaseUrl, dataDir }, log) {
+/** With `lastMigration`, it stops at an earlier format. */
+export async function openDatabase({ databaseUrl, dataDir }, log, lastMigration) {
+  const migrate = migrateTo(lastMigration);
   const events = new EventEmitter();
   try {
     const engine = databaseUrl?.startsWith('postgres')

@@ -2,22 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import pg from 'pg';
-import { dispatch } from './transaction.js';
 
 const CHANNEL = 'kidney_events';
 const NOTIFY = `select pg_notify('${CHANNEL}', piece) from unnest($1::text[]) piece`;
 // NOTIFY takes under 8000 bytes. A transaction's pieces arrive together and in order.
 const PIECE_LENGTH = 7800;
-const GATHER_MS = 20;
 const RETRY_MS = 500;
 const PROBE_MS = 10_000;
 
 /** Carries events between server processes. Raises `gap` when some may have been missed. */
-export async function openEventRelay(connection, db, { events, log }) {
+export async function openEventRelay(connection, { events, log }) {
   const self = randomUUID();
-  const unsent = [];
   let sentCount = 0;
-  let sending = null;
   let listener = null;
   let closed = false;
 
@@ -31,14 +27,6 @@ export async function openEventRelay(connection, db, { events, log }) {
       pieces.push(`${self} ${sentCount++} ${position} ${encoded.slice(start, end)}`);
     }
     return CompiledQuery.raw(NOTIFY, [pieces]);
-  }
-
-  async function sendGathered() {
-    while (unsent.length > 0) {
-      await sleep(GATHER_MS);
-      await db.executeQuery(announcement(unsent.splice(0))).catch((err) => log.error({ err }));
-    }
-    sending = null;
   }
 
   async function listen() {
@@ -81,16 +69,9 @@ export async function openEventRelay(connection, db, { events, log }) {
 
   await listen();
   return {
-    sendWithCommit: (trx, batch) => batch.length > 0 && dispatch(trx, announcement(batch)),
-    /** NOTIFY makes commits queue for one lock, so single statements share a later one. */
-    sendSoon(batch) {
-      if (batch.length === 0) return;
-      unsent.push(...batch);
-      sending ??= sendGathered();
-    },
+    sendWithCommit: (trx, batch) => batch.length > 0 && trx.executeQuery(announcement(batch)),
     async close() {
       closed = true;
-      await sending;
       await listener.end();
     },
   };

@@ -43,11 +43,8 @@ export async function openSqlite(file, context) {
 
   async function runInSavepoint(job) {
     const trx = writer.withoutPlugins();
-    const effects = beginWrite(trx, {
-      // Writes already run one at a time, so a lock has nothing to do.
-      takeLock() {},
-      dispatch: (query) => trx.executeQuery(query),
-    });
+    // Writes already run one at a time, so a lock has nothing to do.
+    const effects = beginWrite(trx, () => {});
     writing.exec('savepoint job');
     try {
       const result = await job.work(trx);
@@ -96,7 +93,6 @@ export async function openSqlite(file, context) {
     shared: false,
     db: kyselyOn(reading),
     write,
-    writeOne: write,
     async close() {
       await draining;
       reading.close();

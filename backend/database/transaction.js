@@ -1,21 +1,20 @@
 const open = new WeakMap();
 
-/** Engines call this to give a write its list of things to do once it has committed. */
-export function beginWrite(trx, { takeLock, dispatch }) {
-  const effects = { events: [], callbacks: [], held: new Set(), takeLock, dispatch };
+/** Engines call this to give a write its locks and its list of events. */
+export function beginWrite(trx, takeLock) {
+  const effects = { events: [], held: new Set(), takeLock };
   open.set(trx, effects);
   return effects;
 }
 
 /** The write is saved by now, so a failing listener must not make it look lost. */
 export function finishWrite(effects, { events, log }) {
-  const steps = effects.events.map(
-    ([name, data]) =>
-      () =>
-        events.emit(name, data),
-  );
-  for (const step of [...steps, ...effects.callbacks]) {
-    (async () => step())().catch((err) => log.error({ err }));
+  for (const [name, data] of effects.events) {
+    try {
+      events.emit(name, data);
+    } catch (err) {
+      log.error({ err });
+    }
   }
 }
 
@@ -31,18 +30,7 @@ export async function lock(trx, key) {
   held.add(key);
 }
 
-/**
- * Runs a compiled statement whose outcome nobody reads. Later statements see its effect, and its
- * failure fails the write, but on PostgreSQL this resolves without waiting for the reply.
- */
-export const dispatch = (trx, query) => effectsOf(trx).dispatch(query);
-
 /** Raises an event on `database.events` in every server process, after the commit. */
 export function emit(trx, name, data) {
   effectsOf(trx).events.push([name, data]);
-}
-
-/** Runs in this process, after the commit. The reply does not wait for it. */
-export function afterCommit(trx, callback) {
-  effectsOf(trx).callbacks.push(callback);
 }

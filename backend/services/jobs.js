@@ -10,7 +10,7 @@ export function createJobs(app) {
   const stopping = new AbortController();
   const timers = [];
   const update = (name, values, narrow = (query) => query) =>
-    app.writeOne((trx) =>
+    app.write((trx) =>
       narrow(trx.updateTable('jobs').set(values).where('name', '=', name)).executeTakeFirst(),
     );
 

@@ -2,7 +2,6 @@ import websocket from '@fastify/websocket';
 import { emit } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
 import { CLOSE, serveSocket } from './liveSocket.js';
-import { createPresence } from './presence.js';
 
 const HEARTBEAT_MS = 20_000;
 const LARGEST_FRAME_BYTES = 64 * 1024;
@@ -18,23 +17,19 @@ export function publish(trx, userIds, frame) {
 export async function startLiveFeed(app) {
   const socketsByUser = new Map();
   const handlers = new Map();
-  const presence = createPresence(app, socketsByUser, 2.5 * HEARTBEAT_MS);
   const socketsOf = (userId) => socketsByUser.get(userId) ?? [];
 
   function leave(socket, userId) {
     const sockets = socketsByUser.get(userId);
-    if (!sockets?.delete(socket) || sockets.size > 0) return;
-    socketsByUser.delete(userId);
-    presence.update([userId]);
+    if (sockets?.delete(socket) && sockets.size === 0) socketsByUser.delete(userId);
   }
 
-  async function join(socket, user) {
+  function join(socket, user) {
     const sockets = socketsByUser.get(user.id) ?? new Set();
     if (sockets.size >= SOCKETS_PER_USER) sockets.values().next().value.terminate();
     socket.sessionId = user.sessionId;
     socketsByUser.set(user.id, sockets.add(socket));
     socket.on('close', () => leave(socket, user.id));
-    await presence.update([user.id]);
   }
 
   await app.register(websocket, {
@@ -79,7 +74,6 @@ export async function startLiveFeed(app) {
       else socket.ping();
       socket.awaitingPong = true;
     }
-    presence.update([...socketsByUser.keys()]);
     const signedIn = [...clients].filter((socket) => socket.sessionId);
     const current = await app.sessions.stillCurrent(signedIn.map((socket) => socket.sessionId));
     for (const socket of signedIn)
@@ -87,16 +81,10 @@ export async function startLiveFeed(app) {
   }
 
   const timer = setInterval(() => heartbeat().catch((err) => app.log.error({ err })), HEARTBEAT_MS);
-  app.addHook('onClose', async () => {
-    clearInterval(timer);
-    const userIds = [...socketsByUser.keys()];
-    socketsByUser.clear();
-    await presence.update(userIds);
-  });
+  app.addHook('onClose', async () => clearInterval(timer));
 
   return {
     heartbeat,
-    isConnected: presence.isConnected,
     onFrame: (type, schema, handle) => handlers.set(type, { schema, handle }),
   };
 }

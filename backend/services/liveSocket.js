@@ -27,7 +27,7 @@ export function serveSocket(app, socket, { handlers, join }) {
       type === 'auth' && typeof token === 'string' && (await app.sessions.byToken(token));
     if (!user) return socket.close(CLOSE.signedOut);
     if (socket.readyState !== socket.OPEN) return;
-    await join(socket, user);
+    join(socket, user);
     send({ type: 'ready' });
   }
 

@@ -3,7 +3,6 @@ import { mkdirSync } from 'node:fs';
 import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { gatheredLookUp } from '../database/gathered.js';
 import { HOUR_MS } from '../../domain/calendar.js';
 import { nowIso } from '../database/queries.js';
 import { HttpError, invalid } from '../http/errors.js';
@@ -28,12 +27,13 @@ const cleanName = (name) =>
     .slice(-120)
     .toWellFormed() || 'file';
 
-const filesWithUses = (db, keys) =>
+const usesOf = (db, key) =>
   db
     .selectFrom('files')
     .leftJoin('fileUses', 'fileKey', 'key')
     .select(['key', 'ownerId', 'mimeType', 'name', 'useType', 'useId'])
-    .where('key', 'in', keys);
+    .where('key', '=', key)
+    .execute();
 
 async function flush(path) {
   const handle = await open(path, 'r');
@@ -56,7 +56,6 @@ export function createMediaStore(app) {
   const incoming = join(app.settings.dataDir, 'incoming');
   for (const path of [folder, incoming]) mkdirSync(path, { recursive: true });
   const readers = new Map();
-  const usesOf = gatheredLookUp(app.db, filesWithUses, { many: true });
   const pathOf = (key) => join(folder, key);
   const tempPath = () => join(incoming, randomUUID());
 
@@ -85,7 +84,7 @@ export function createMediaStore(app) {
   async function keep({ key = randomUUID(), path, ownerId, mimeType, name }) {
     await flush(path);
     const details = { mimeType, name, size: (await stat(path)).size };
-    await app.writeOne((trx) =>
+    await app.write((trx) =>
       trx
         .insertInto('files')
         .values({ key, ownerId, createdAt: nowIso(), ...details })
@@ -100,7 +99,7 @@ export function createMediaStore(app) {
 
   /** The file's `{mimeType, name}`, or null if there is none or `user` may not read it. */
   async function readable(user, key) {
-    for (const row of await usesOf(key)) {
+    for (const row of await usesOf(app.db, key)) {
       if (row.ownerId === user.id) return row;
       for (const rule of readers.get(row.useType) ?? [])
         if (await rule(user, row.useId)) return row;

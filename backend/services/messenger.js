@@ -1,44 +1,51 @@
-import nodemailer from 'nodemailer';
+import { setTimeout as sleep } from 'node:timers/promises';
+import PQueue from 'p-queue';
 import { isEmail } from '../modules/accounts/identity.js';
+import { mailRelay, RelayError, smsRelay } from './relays.js';
 
-const TIMEOUT_MS = 10_000;
+export const PRIORITY = { someoneWaits: 2, emergency: 1, ordinary: 0 };
 
-function mailRelay({ smtpUrl, mailFrom }) {
-  const transport = nodemailer.createTransport({
-    url: smtpUrl,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  });
-  return (to, { subject, text }) => transport.sendMail({ from: mailFrom, to, subject, text });
-}
+const AT_ONCE = 4;
+// A message that takes longer goes on by itself, so that one recipient cannot hold up the rest.
+const TURN_MS = 1000;
+const TRIES_WHEN_BUSY = 4;
+const LONGEST_PAUSE_MS = 3000;
+// The app gives up on a request after 15 seconds.
+const LONGEST_PERSONAL_WAIT_MS = 13_000;
 
-function smsRelay({ smsGatewayUrl }) {
-  // fetch refuses a URL with a password in it.
-  const url = new URL(smsGatewayUrl);
-  const headers = { 'content-type': 'application/json' };
-  if (url.username) {
-    const login = decodeURIComponent(`${url.username}:${url.password}`);
-    headers.authorization = `Basic ${Buffer.from(login).toString('base64')}`;
-    url.username = url.password = '';
-  }
-  return async (to, { text }) => {
-    const reply = await fetch(url, {
-      method: 'POST',
-      headers,
-      body: JSON.stringify({ to, text }),
-      redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
+/** Hands messages to a relay a few at a time, by priority, and pauses when it says it is busy. */
+function inTurn(relay, relayTimeoutMs) {
+  const queue = new PQueue({ concurrency: AT_ONCE });
+  let resumption;
+
+  function pauseIfBusy({ pauseMs }) {
+    if (!pauseMs || resumption) return;
+    queue.pause();
+    resumption = sleep(Math.min(pauseMs, LONGEST_PAUSE_MS)).then(() => {
+      resumption = null;
+      queue.start();
     });
-    await reply.body?.cancel();
-    if (!reply.ok) throw new Error(`The SMS relay answered ${reply.status}.`);
+  }
+
+  return async function send(to, message, priority, triesLeft = TRIES_WHEN_BUSY) {
+    const longestMs = priority === PRIORITY.someoneWaits ? LONGEST_PERSONAL_WAIT_MS : Infinity;
+    let sending;
+    function takeTurn() {
+      sending = relay(to, message, Math.min(relayTimeoutMs, longestMs));
+      return Promise.race([sending.catch(pauseIfBusy), sleep(TURN_MS, null, { ref: false })]);
+    }
+    await queue.add(takeTurn, { priority });
+    await sending.catch((error) => {
+      if (!error.pauseMs || triesLeft === 1) throw error;
+      return send(to, message, priority, triesLeft - 1);
+    });
   };
 }
 
 /** Sends mail and SMS through the operator's relays. With neither set, it prints instead. */
 export function createMessenger(settings, print) {
-  const mail = settings.smtpUrl && mailRelay(settings);
-  const sms = settings.smsGatewayUrl && smsRelay(settings);
+  const mail = settings.smtpUrl && inTurn(mailRelay(settings), settings.relayTimeoutMs);
+  const sms = settings.smsGatewayUrl && inTurn(smsRelay(settings), settings.relayTimeoutMs);
   const printer = (to, { text, printed }) => print(printed ?? `message for ${to}: ${text}`);
   const relayFor = (identity) => {
     if (!mail && !sms) return printer;
@@ -46,10 +53,12 @@ export function createMessenger(settings, print) {
   };
   return {
     canReach: (identity) => Boolean(relayFor(identity)),
-    async send(identity, message) {
+    /** Resolves once the relay has taken the message, or throws a RelayError. */
+    async send(identity, message, priority) {
       const relay = relayFor(identity);
-      if (!relay) throw new Error(`No ${isEmail(identity) ? 'mail' : 'SMS'} relay is set.`);
-      await relay(identity, message);
+      if (!relay)
+        throw new RelayError('refused', `No ${isEmail(identity) ? 'mail' : 'SMS'} relay is set.`);
+      await relay(identity, message, priority);
     },
   };
 }

@@ -5,7 +5,7 @@ import { daysFromNow, tacrolimus } from '../../testing/dailyCare.js';
 import { ZONES } from '../../testing/timeZones.js';
 import { nowIso } from '../database/queries.js';
 import { checkDoses } from '../modules/medications/doseChecks.js';
-import { clockIn } from '../modules/medications/queries.js';
+import { clockIn } from '../services/clock.js';
 import { testServer } from './support/server.js';
 
 const { app, people } = await testServer();

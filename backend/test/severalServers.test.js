@@ -41,7 +41,7 @@ describe('two server processes on one PostgreSQL', { skip: needsPostgres }, () =
     return app;
   }
 
-  test('readings sent to one reach a doctor on the other, who does not count as away', async () => {
+  test('readings sent to one reach a doctor on the other, and each doctor is messaged once', async () => {
     const { patient, doctor } = await boundPair(people);
     const feed = await onSecond(doctor).connect();
     await patient.must.post('/vitals', pressure(130));
@@ -49,11 +49,11 @@ describe('two server processes on one PostgreSQL', { skip: needsPostgres }, () =
     await patient.must.post('/vitals', pressure(190));
     assert.equal((await feed.next('alert')).notification.kind, 'alert');
 
-    const away = await boundPair(people);
-    await onSecond(away.patient).must.post('/vitals', pressure(190));
+    const other = await boundPair(people);
+    await onSecond(other.patient).must.post('/vitals', pressure(190));
     const messagesTo = ({ identity }) => logs().split(`message for ${identity}`).length - 1;
-    await eventually(() => messagesTo(away.doctor));
-    assert.deepEqual([messagesTo(doctor), messagesTo(away.doctor)], [0, 1]);
+    await eventually(() => messagesTo(doctor) && messagesTo(other.doctor));
+    assert.deepEqual([messagesTo(doctor), messagesTo(other.doctor)], [1, 1]);
   });
 
   test('one reading sent to both at once makes one reading and one alert', async () => {

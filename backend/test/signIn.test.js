@@ -133,9 +133,9 @@ for (const [setting, startRelay, identity, unreachable] of [
     } = await testServer({ [setting]: relay.url }, t);
     const askFor = (who) => anonymous.post('/auth/request-code', { identity: who });
 
-    relay.down = true;
+    relay.answer = () => relay.noSuchAddress;
     for (let n = 0; n < 6; n += 1) assert.equal((await askFor(identity)).status, 503);
-    relay.down = false;
+    relay.answer = () => {};
     assert.equal((await askFor(identity)).status, 200);
     assert.equal(relay.received[0].to, identity);
     const [, code] = /code is (\d{6})/.exec(relay.received[0].text);

@@ -223,3 +223,23 @@ test('a trend has statistics over every reading and keeps extremes and critical 
     points: [],
   });
 });
+
+test('PUT saves a reading whether or not its first version arrived, and can be repeated', async () => {
+  const patient = await people.patient();
+  const first = await patient.must.post('/vitals', { ...bp(220, 80), note: 'Slip' });
+  const corrected = bp(120, 80);
+  const statuses = [];
+  for (const id of [first.id, first.id, randomUUID()])
+    statuses.push((await patient.put(`/vitals/${id}`, corrected)).status);
+  assert.deepEqual(statuses, [200, 200, 201]);
+  const { items } = await patient.must.get('/vitals');
+  assert.deepEqual(
+    items.map(({ systolic, note }) => [systolic, note]),
+    Array(2).fill([120, null]),
+  );
+
+  const stranger = await people.patient();
+  assert.equal((await stranger.put(`/vitals/${first.id}`, bp(130, 85))).status, 409);
+  await patient.must.delete(`/vitals/${first.id}`);
+  assert.equal((await patient.put(`/vitals/${first.id}`, corrected)).status, 404);
+});

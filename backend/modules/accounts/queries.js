@@ -1,4 +1,3 @@
-import { preparedRow } from '../../database/prepared.js';
 import { lock } from '../../database/transaction.js';
 import { signedOut } from '../../http/errors.js';
 import { findVerifiedDoctor } from '../doctors/queries.js';
@@ -6,21 +5,20 @@ import { findVerifiedDoctor } from '../doctors/queries.js';
 export const findUser = (db, userId) =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
 
-const patientById = preparedRow((db, { patientId }) =>
+/** The profile with the patient's `id` and `displayName`. */
+export const findPatient = (db, patientId) =>
   db
     .selectFrom('patientProfiles')
     .innerJoin('users', 'users.id', 'patientProfiles.userId')
     .selectAll('patientProfiles')
     .select(['users.id', 'displayName'])
-    .where('userId', '=', patientId),
-);
+    .where('userId', '=', patientId)
+    .executeTakeFirst();
 
-/** The profile with the patient's `id` and `displayName`. */
-export const findPatient = (db, patientId) => patientById(db, { patientId });
-
-/** Takes the calling patient's lock and reads the profile under it, in one round trip. */
+/** Takes the calling patient's lock and reads the profile under it. */
 export async function lockPatient(trx, patientId) {
-  const [, patient] = await Promise.all([lock(trx, patientId), findPatient(trx, patientId)]);
+  await lock(trx, patientId);
+  const patient = await findPatient(trx, patientId);
   // The account was deleted after this request was let in.
   if (!patient) throw signedOut();
   return patient;

@@ -58,6 +58,10 @@ export const doctorProfile = z.object({
   licenseFileKey: z.string(),
   verifyState: z.string(),
   verifyReason: optionalText,
+  newDisplayName: optionalText,
+  newHospital: optionalText,
+  newLicenseFileKey: optionalText,
+  unreachableSince: optionalText,
 });
 
 export const me = z.object({

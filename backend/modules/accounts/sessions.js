@@ -1,6 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../../domain/calendar.js';
-import { gatheredLookUp } from '../../database/gathered.js';
 import { inChunks, nowIso } from '../../database/queries.js';
 import { emit } from '../../database/transaction.js';
 
@@ -27,21 +26,20 @@ export async function startSession(trx, userId) {
   return token;
 }
 
-const sessionsBy = (column) => (db, keys) =>
+const sessionWhere = (db, column, value) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('patientProfiles as patient', 'patient.userId', 'users.id')
     .leftJoin('doctorProfiles as doctor', 'doctor.userId', 'users.id')
-    .select([`${column} as key`, 'sessions.id as sessionId', 'expiresAt', 'users.id'])
+    .select(['sessions.id as sessionId', 'expiresAt', 'users.id'])
     .select(['displayName', 'email', 'phone', 'stage', 'adviserDoctorId', 'verifyState'])
-    .where(column, 'in', keys)
-    .where('deletedAt', 'is', null);
+    .where(column, '=', value)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
 
 export function createSessions(app) {
   const moderators = new Set(app.settings.moderators);
-  const byTokenHash = gatheredLookUp(app.db, sessionsBy('tokenHash'));
-  const bySessionId = gatheredLookUp(app.db, sessionsBy('sessions.id'));
 
   function roleOf(row) {
     if (moderators.has(row.email ?? row.phone)) return 'moderator';
@@ -52,7 +50,7 @@ export function createSessions(app) {
   // Failing to extend a session is no reason to refuse a read.
   const extend = (sessionId) =>
     app
-      .writeOne((trx) =>
+      .write((trx) =>
         trx
           .updateTable('sessions')
           .set({ expiresAt: nowIso(LIFETIME_MS) })
@@ -61,8 +59,8 @@ export function createSessions(app) {
       )
       .catch((err) => app.log.error({ err }));
 
-  async function find(lookUp, value) {
-    const row = await lookUp(value);
+  async function find(column, value) {
+    const row = await sessionWhere(app.db, column, value);
     const leftMs = row ? Date.parse(row.expiresAt) - Date.now() : 0;
     if (leftMs <= 0) return null;
     if (leftMs < LIFETIME_MS - DAY_MS) await extend(row.sessionId);
@@ -71,8 +69,8 @@ export function createSessions(app) {
   }
 
   return {
-    byToken: (token) => find(byTokenHash, hashOf(token)),
-    byId: (sessionId) => find(bySessionId, sessionId),
+    byToken: (token) => find('tokenHash', hashOf(token)),
+    byId: (sessionId) => find('sessions.id', sessionId),
     async stillCurrent(sessionIds) {
       const current = new Set();
       const unexpired = app.db

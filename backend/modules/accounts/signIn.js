@@ -6,6 +6,7 @@ import { lock } from '../../database/transaction.js';
 import { isLoopback } from '../../http/addressLimits.js';
 import { HttpError, invalid, tooMany } from '../../http/errors.js';
 import { isSameHash } from '../../services/keyedHash.js';
+import { PRIORITY } from '../../services/messenger.js';
 import { isEmail } from './identity.js';
 import { startSession } from './sessions.js';
 
@@ -62,16 +63,17 @@ export async function requestCode(app, identity, address) {
       .execute();
   });
 
+  const message = {
+    subject: 'Your sign-in code',
+    text: `Your sign-in code is ${code}. It works for ${CODE_MINUTES} minutes. Do not share it.`,
+    printed: `sign-in code for ${identity}: ${code}`,
+  };
   try {
-    await app.messenger.send(identity, {
-      subject: 'Your sign-in code',
-      text: `Your sign-in code is ${code}. It works for ${CODE_MINUTES} minutes. Do not share it.`,
-      printed: `sign-in code for ${identity}: ${code}`,
-    });
+    await app.messenger.send(identity, message, PRIORITY.someoneWaits);
   } catch (err) {
     app.log.error({ err }, 'A sign-in code could not be sent.');
     // Our own failure must not use up the person's allowance.
-    await app.writeOne((trx) =>
+    await app.write((trx) =>
       trx
         .updateTable('signInCounts')
         .set((eb) => ({ count: eb('count', '-', 1) }))
@@ -151,6 +153,6 @@ export async function refuseIdentity(app, trx, identity) {
 
 export async function forgetExpired(app) {
   for (const table of ['sessions', 'signInCodes', 'signInCounts', 'deletedIdentities']) {
-    await app.writeOne((trx) => trx.deleteFrom(table).where('expiresAt', '<', nowIso()).execute());
+    await app.write((trx) => trx.deleteFrom(table).where('expiresAt', '<', nowIso()).execute());
   }
 }

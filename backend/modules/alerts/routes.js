@@ -1,89 +1,77 @@
-import { acknowledgement, priorityOf } from '../../../domain/alerts.js';
-import { nowIso, paginate } from '../../database/queries.js';
+import { z } from 'zod';
+import { acknowledgement } from '../../../domain/alerts.js';
+import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { conflict, notFound } from '../../http/errors.js';
 import { idParams } from '../../http/schemas.js';
-import { adviserOf } from '../doctors/queries.js';
-import { advisedBy, maySeeRecord, resolvePatientId } from '../doctors/recordAccess.js';
-import { publishAlertChange } from './announce.js';
-import { startEscalation } from './escalation.js';
-import { findPlaceInList } from './listPlace.js';
+import { PRIORITY } from '../../services/messenger.js';
+import { findPatient, findUser } from '../accounts/queries.js';
+import { maySeeRecord } from '../doctors/recordAccess.js';
+import { recordReach } from './attempts.js';
+import { sendToDoctor, startMessages } from './messages.js';
+import { described, listAlerts } from './queries.js';
 import { acknowledgeBody, alert, alertPage, alertsQuery, presentAlert } from './schemas.js';
+import { changeAlert, finishChanges } from './store.js';
 
 const config = { roles: ['patient', 'doctor'] };
-const SORT_KEYS = {
-  urgency: ['priority', 'raisedAt', 'id'],
-  latest: ['raisedAt', 'priority', 'id'],
+const TEST_MESSAGE = {
+  subject: 'A test of your alert messages',
+  text: 'This is the test that you asked for. Alert messages reach you here.',
 };
 
-async function matchingAlerts(db, user, { patientId, state, unseen }) {
-  const isDoctor = user.role === 'doctor';
-  const all = db.selectFrom('alerts');
-  const visible =
-    isDoctor && !patientId
-      ? all.where('adviserDoctorId', '=', user.id).where(advisedBy(user, 'alerts.patientId'))
-      : all.where('patientId', '=', await resolvePatientId(db, user, patientId));
-  // Only an open alert has a priority, and that is the indexed column.
-  return visible
-    .$if(Boolean(state), (some) => some.where('priority', state === 'open' ? '>' : '=', 0))
-    .$if(unseen === true, (some) =>
-      some.where(isDoctor ? 'doctorAckAt' : 'patientAckAt', 'is', null),
-    );
-}
+// Years of old results make one note, which one tap puts away.
+const markHistoryRead = (trx, { patientId, raisedAt }) =>
+  trx
+    .updateTable('alerts')
+    .set({ patientAckAt: nowIso() })
+    .where((eb) => eb.and({ patientId, history: 1 }))
+    .where('patientAckAt', 'is', null)
+    .where('raisedAt', '<=', raisedAt)
+    .execute();
 
-const withPatientName = (query) =>
-  query
-    .selectAll('alerts')
-    .select((eb) =>
-      eb
-        .selectFrom('users')
-        .select('displayName')
-        .whereRef('users.id', '=', 'patientId')
-        .as('patientName'),
-    );
-
-async function acknowledge(trx, user, id, shownRaisedAt) {
-  const find = () =>
-    withPatientName(trx.selectFrom('alerts')).where('id', '=', id).executeTakeFirst();
+async function acknowledge(trx, user, id, { raisedAt, withEarlierHistory }) {
+  const find = () => described(trx.selectFrom('alerts')).where('id', '=', id).executeTakeFirst();
   const found = await find();
   if (found) await lock(trx, found.patientId);
   const current = await find();
   if (!current || !(await maySeeRecord(trx, user, current.patientId))) throw notFound();
-  if (shownRaisedAt && shownRaisedAt !== current.raisedAt) {
+  if (raisedAt && raisedAt !== current.raisedAt) {
     throw conflict('This alert has just changed. Read it again first.');
   }
-  const adviserId = await adviserOf(trx, current.patientId);
-  const who = { role: user.role, hasAdviser: Boolean(adviserId) };
-  const changes = acknowledgement(current, who, nowIso());
-  const saved = { ...current, ...changes };
-  const columns = { ...changes, priority: priorityOf(saved) };
-  await trx.updateTable('alerts').set(columns).where('id', '=', id).execute();
-  await findPlaceInList(trx, current.patientId);
-  publishAlertChange(trx, current.patientId, adviserId);
-  return presentAlert(saved);
+  const patient = await findPatient(trx, current.patientId);
+  const who = { ...user, hasAdviser: Boolean(patient.adviserDoctorId) };
+  await changeAlert(trx, current, acknowledgement(current, who, nowIso()));
+  if (withEarlierHistory && user.role === 'patient') await markHistoryRead(trx, current);
+  await finishChanges(trx, patient, []);
+  return presentAlert(await find());
 }
 
 export default async function alerts(app) {
-  startEscalation(app);
+  startMessages(app);
 
   app.get(
     '/alerts',
     { config, schema: { querystring: alertsQuery, response: { 200: alertPage } } },
-    async ({ user, query }) => {
-      const matching = await matchingAlerts(app.db, user, query);
-      const found = await paginate(withPatientName(matching), query, SORT_KEYS[query.order]);
-      const items = found.items.map(presentAlert);
-      // Only what waits is counted: the rest grows without end.
-      if (query.state !== 'open' && !query.unseen) return { ...found, items };
-      const count = matching.select((eb) => eb.fn.countAll().as('total'));
-      return { ...found, items, ...(await count.executeTakeFirst()) };
-    },
+    ({ user, query }) => listAlerts(app.db, user, query),
   );
 
   app.post(
     '/alerts/:id/acknowledge',
     { config, schema: { params: idParams, body: acknowledgeBody, response: { 200: alert } } },
-    ({ user, params, body }) =>
-      app.write((trx) => acknowledge(trx, user, params.id, body?.raisedAt)),
+    ({ user, params, body }) => app.write((trx) => acknowledge(trx, user, params.id, body ?? {})),
+  );
+
+  app.post(
+    '/alerts/test-message',
+    {
+      config: { roles: ['doctor'], rateLimit: { max: 10, timeWindow: '1 hour' } },
+      schema: { response: { 200: z.object({ sent: z.boolean() }) } },
+    },
+    async ({ user }) => {
+      const doctor = await findUser(app.db, user.id);
+      const outcome = await sendToDoctor(app, doctor, TEST_MESSAGE, PRIORITY.someoneWaits);
+      await app.write((trx) => recordReach(app, trx, user.id, outcome));
+      return { sent: outcome === 'sent' };
+    },
   );
 }

@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
+import { dateInWords } from '../../../domain/calendar.js';
 import { flag, id, instant, listQuery, optionalText, page, queryFlag } from '../../http/schemas.js';
 
 export const alert = z.object({
@@ -17,23 +16,35 @@ export const alert = z.object({
   emergency: flag,
   routineHaemodialysis: flag,
   pastResult: flag,
+  history: flag,
   valueCorrected: flag,
   sourceDeleted: flag,
   state: z.string(),
   patientAckAt: optionalText,
   doctorAckAt: optionalText,
+  doctorName: optionalText,
+  messagedAt: optionalText,
+  undeliverable: flag,
   raisedAt: z.string(),
   createdAt: z.string(),
 });
 
 /** A past result leads with its date, so that nobody takes it for today's. */
-export function presentAlert(row) {
-  if (!row.pastResult) return row;
-  const day = format(parseISO(row.measuredOn ?? row.measuredAt), 'd MMM yyyy');
-  return { ...row, summary: `${day}: ${row.summary}` };
+function summaryOf({ summary, pastResult, measuredOn, measuredAt }) {
+  return pastResult ? `${dateInWords(measuredOn ?? measuredAt)}: ${summary}` : summary;
 }
 
-export const alertPage = page(alert).extend({ total: z.number().optional() });
+export const presentAlert = (row) => ({
+  doctorName: null,
+  ...row,
+  summary: summaryOf(row),
+  undeliverable: Boolean(row.unreachableSince && row.messageDueAt && !row.messagedAt),
+});
+
+export const alertPage = page(alert).extend({
+  total: z.number().optional(),
+  calm: z.number().optional(),
+});
 
 export const alertsQuery = listQuery.extend({
   patientId: id.optional(),
@@ -42,4 +53,6 @@ export const alertsQuery = listQuery.extend({
   order: z.enum(['urgency', 'latest']).default('urgency'),
 });
 
-export const acknowledgeBody = z.object({ raisedAt: instant.optional() }).nullish();
+export const acknowledgeBody = z
+  .object({ raisedAt: instant.optional(), withEarlierHistory: z.boolean().optional() })
+  .nullish();

@@ -3,7 +3,7 @@ import { readingBlocks } from '../../../domain/article.js';
 import { blockText } from '../../../domain/articleText.js';
 import { CONSULTATION_LIMITS } from '../../../domain/consultations.js';
 import { assertUnderHourlyLimit } from '../../database/hourlyLimit.js';
-import { insertOnce } from '../../database/inserts.js';
+import { insertOnce } from '../../database/insertOnce.js';
 import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { forbidden, invalid } from '../../http/errors.js';

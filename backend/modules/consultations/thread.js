@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ADVICE_LABEL, stateAfterMessage, validateMessage } from '../../../domain/consultations.js';
-import { insertOnce } from '../../database/inserts.js';
+import { insertOnce } from '../../database/insertOnce.js';
 import { nowIso, paginate } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { assertValid, conflict } from '../../http/errors.js';

@@ -20,14 +20,7 @@ import {
 } from './schemas.js';
 import { FILE_USES } from './store.js';
 import { withVideoTicket } from './videos.js';
-import {
-  gatheredHeads,
-  isPublic,
-  maySee,
-  MEMBERS,
-  requireOwn,
-  requireVisible,
-} from './visibility.js';
+import { findHead, isPublic, maySee, MEMBERS, requireOwn, requireVisible } from './visibility.js';
 
 const onItem = (roles, reply, schema) => ({
   config: { roles },
@@ -38,10 +31,9 @@ export default async function content(app) {
   const { db } = app;
   authorRoutes(app);
 
-  const headOf = gatheredHeads(db);
   for (const type of FILE_USES) {
     app.media.allow(type, async (user, id) => {
-      const head = await headOf(id);
+      const head = await findHead(db, id);
       return Boolean(head) && maySee(user, head);
     });
   }
@@ -102,7 +94,7 @@ export default async function content(app) {
   );
 
   app.delete('/content/:id/saved', onItem(MEMBERS, done), ({ user, params }) =>
-    app.writeOne((trx) =>
+    app.write((trx) =>
       trx
         .deleteFrom('contentSaves')
         .where((eb) => eb.and({ userId: user.id, contentId: params.id }))

@@ -1,5 +1,3 @@
-import { gatheredLookUp } from '../../database/gathered.js';
-import { preparedRow } from '../../database/prepared.js';
 import { forbidden, notFound } from '../../http/errors.js';
 
 export const MEMBERS = ['patient', 'doctor', 'moderator'];
@@ -18,18 +16,13 @@ export function maySee(user, row) {
   return MEMBERS.includes(user.role) && isPublic(row);
 }
 
-const heads = (db) =>
+/** What the access rules and progress need of an item, without its texts. */
+export const findHead = (db, id) =>
   db
     .selectFrom('content')
-    .select(['id', 'authorId', 'kind', 'title', 'length', 'publishedAt', 'hidden', 'reported']);
-const headById = preparedRow((db, { id }) => heads(db).where('id', '=', id));
-
-/** Gives `(id) => head`, for the many requests that pictures and video make. */
-export const gatheredHeads = (db) =>
-  gatheredLookUp(db, (each, ids) => heads(each).select('id as key').where('id', 'in', ids));
-
-/** What the access rules and progress need of an item, without its texts. */
-export const findHead = (db, id) => headById(db, { id });
+    .select(['id', 'authorId', 'kind', 'title', 'length', 'publishedAt', 'hidden', 'reported'])
+    .where('id', '=', id)
+    .executeTakeFirst();
 
 export async function requireVisible(db, user, id) {
   const head = await findHead(db, id);

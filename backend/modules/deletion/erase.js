@@ -6,11 +6,11 @@ import { COVER_USE } from '../videos/preparation.js';
 // Rows that hang from these go with them by cascade. test/deletion.test.js checks every table.
 const TABLES_BY_OWNER = {
   patientId: [
-    ...['consultations', 'alertMessages', 'alerts', 'vitals', 'labReports', 'medications'],
+    ...['consultations', 'alerts', 'vitals', 'labReports', 'medications'],
     ...['historyEvents', 'adviserApplications', 'follows'],
   ],
-  doctorId: ['alertMessages', 'clinicSessions', 'follows'],
-  userId: ['notifications', 'presence', 'patientProfiles', 'doctorProfiles'],
+  doctorId: ['clinicSessions', 'follows'],
+  userId: ['notifications', 'patientProfiles', 'doctorProfiles'],
 };
 
 async function detachPrivateFiles(trx, userId) {

@@ -1,6 +1,8 @@
 import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { publish } from '../../services/liveFeed.js';
+import { findPatient } from '../accounts/queries.js';
+import { handOverAlerts } from '../alerts/handOver.js';
 import { notify } from '../notifications/notify.js';
 import { findApplication, follow, openApplicationsOf } from './queries.js';
 
@@ -36,10 +38,12 @@ export const tellDoctor = (trx, { patientId, doctorId }, title, body) =>
   });
 
 async function setAdviser(trx, patientId, adviserDoctorId) {
-  const update = (table, column) =>
-    trx.updateTable(table).set({ adviserDoctorId }).where(column, '=', patientId).execute();
-  await update('patientProfiles', 'userId');
-  await update('alerts', 'patientId');
+  await trx
+    .updateTable('patientProfiles')
+    .set({ adviserDoctorId })
+    .where('userId', '=', patientId)
+    .execute();
+  await handOverAlerts(trx, await findPatient(trx, patientId));
 }
 
 async function setState(trx, { id, patientId, doctorId }, state) {
@@ -54,20 +58,10 @@ async function removeAccess(trx, { patientId, doctorId }) {
     .deleteFrom('notifications')
     .where('aboutUserId', '=', patientId)
     .where('userId', '=', doctorId)
-    .where('kind', 'in', ['alert', 'medication'])
+    .where('kind', 'in', ['alert', 'oldResults', 'medication'])
     .execute();
   const refresh = ['notifications', ...BINDING_READS];
   publish(trx, [doctorId], { type: 'changed', forgetPatient: patientId, refresh });
-}
-
-/** Visits a user's open applications, each read afresh under its patient's lock. */
-async function forEachOpen(trx, userId, visitors) {
-  await lock(trx, userId);
-  for (const { id, patientId } of await openApplicationsOf(trx, userId)) {
-    await lock(trx, patientId);
-    const application = await findApplication(trx, id);
-    await visitors[application?.state]?.(application);
-  }
 }
 
 /** Every change of who advises whom. `adviserDoctorId` only ever names a verified doctor. */
@@ -112,30 +106,15 @@ export function createBindings() {
     onEnd: (listener) => endListeners.push(listener),
 
     /** Closes all that is open for a patient or doctor who leaves, and tells the other side. */
-    endAll: (trx, userId) =>
-      forEachOpen(trx, userId, {
-        accepted: (application) => end(trx, application, userId),
-        pending: (application) =>
-          (application.patientId === userId ? withdraw : decline)(trx, application),
-      }),
-
-    /** While changed details are checked, a doctor keeps their patients but sees none of them. */
-    pauseAll: (trx, doctorId) =>
-      forEachOpen(trx, doctorId, {
-        async accepted(application) {
-          await removeAccess(trx, application);
-          const body = `We are checking new details for ${application.doctorName}. Until then, they do not get your alerts.`;
-          await tellPatient(trx, application, 'Your doctor is not linked for now', body);
-        },
-      }),
-
-    resumeAll: (trx, doctorId) =>
-      forEachOpen(trx, doctorId, {
-        async accepted(application) {
-          await setAdviser(trx, application.patientId, doctorId);
-          const body = `${application.doctorName} gets your alerts again.`;
-          await tellPatient(trx, application, 'Your doctor is linked again', body);
-        },
-      }),
+    async endAll(trx, userId) {
+      await lock(trx, userId);
+      for (const { id, patientId } of await openApplicationsOf(trx, userId)) {
+        await lock(trx, patientId);
+        const application = await findApplication(trx, id);
+        if (application?.state === 'accepted') await end(trx, application, userId);
+        if (application?.state === 'pending')
+          await (patientId === userId ? withdraw : decline)(trx, application);
+      }
+    },
   };
 }

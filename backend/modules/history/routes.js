@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { latestToday } from '../../../domain/calendar.js';
 import { HISTORY_KINDS, HISTORY_LIMITS, validateHistoryEvent } from '../../../domain/history.js';
-import { insertOnce } from '../../database/inserts.js';
+import { insertOnce } from '../../database/insertOnce.js';
 import { paginate } from '../../database/queries.js';
 import { assertValid, notFound } from '../../http/errors.js';
 import {

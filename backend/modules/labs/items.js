@@ -87,7 +87,7 @@ const toFinding = ({ row, level, summary, emergency }, isNew) => ({
 });
 
 /** Replaces the `stored` rows with `items`. The caller holds the patient's lock. */
-export async function replaceItems(app, trx, report, items, stored) {
+export async function replaceItems(trx, report, items, stored) {
   const patient = await findPatient(trx, report.patientId);
   const rows = toRows(report, items, stored, patient);
   const assessed = await assess(trx, report, rows, stored, patient);
@@ -105,7 +105,7 @@ export async function replaceItems(app, trx, report, items, stored) {
   }
 
   const isAmong = (list, { id }) => list.some((row) => row.id === id);
-  await reconcileAlerts(app, trx, patient, [
+  await reconcileAlerts(trx, patient, [
     ...own.map((each) => toFinding(each, !isAmong(stored, each.row))),
     ...moved.map((each) => toFinding(each, false)),
     ...stored

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readLabReport } from '../../../domain/labReport.js';
-import { insertOnce } from '../../database/inserts.js';
+import { insertOnce } from '../../database/insertOnce.js';
 import { nowIso } from '../../database/queries.js';
 import { assertValid, notFound } from '../../http/errors.js';
 import { publish } from '../../services/liveFeed.js';
@@ -46,7 +46,7 @@ export function createReport(app, patient, body) {
     const { created, row } = await insertOnce(trx, 'labReports', values, 'patientId');
     if (created) {
       await setFiles(trx, row, attachmentKeys);
-      await replaceItems(app, trx, row, items, []);
+      await replaceItems(trx, row, items, []);
     }
     return { created, report: await describe(trx, row) };
   });
@@ -59,7 +59,7 @@ export function editReport(app, patient, id, changes) {
     const row = { ...before, ...columns };
     await trx.updateTable('labReports').set(columns).where('id', '=', id).execute();
     await setFiles(trx, row, attachmentKeys);
-    await replaceItems(app, trx, row, items, before.items);
+    await replaceItems(trx, row, items, before.items);
     return describe(trx, row);
   });
 }
@@ -67,7 +67,7 @@ export function editReport(app, patient, id, changes) {
 export function deleteReport(app, patient, id) {
   return writeInTurn(app, patient, async (trx) => {
     const row = await findOwnReport(trx, patient, id);
-    await replaceItems(app, trx, row, [], await itemsOfReports(trx, [id]));
+    await replaceItems(trx, row, [], await itemsOfReports(trx, [id]));
     await detachFiles(trx, FILE_USE, [id]);
     await trx.deleteFrom('labReports').where('id', '=', id).execute();
   });

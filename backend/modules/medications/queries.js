@@ -1,11 +1,8 @@
-import { TZDate } from '@date-fns/tz';
-import { wallClock } from '../../../domain/calendar.js';
 import { isActive } from '../../../domain/medications.js';
 import { notFound } from '../../http/errors.js';
+import { clockIn } from '../../services/clock.js';
 import { findPatient } from '../accounts/queries.js';
 import { maySeeRecord } from '../doctors/recordAccess.js';
-
-export const clockIn = (timeZone) => wallClock((...parts) => new TZDate(...parts, timeZone));
 
 /** The profile, with the `clock` of the patient's time zone and their `today`. */
 export async function patientWithClock(db, patientId, now = Date.now()) {

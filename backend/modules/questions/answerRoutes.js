@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mayAnswer, validateAnswer } from '../../../domain/questions.js';
-import { insertOnce } from '../../database/inserts.js';
+import { insertOnce } from '../../database/insertOnce.js';
 import { nowIso, paginate } from '../../database/queries.js';
 import { assertValid, forbidden } from '../../http/errors.js';
 import { idParams, listQuery, page } from '../../http/schemas.js';

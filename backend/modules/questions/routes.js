@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { QUESTIONS_PER_HOUR, validateQuestion } from '../../../domain/questions.js';
 import { assertUnderHourlyLimit } from '../../database/hourlyLimit.js';
-import { insertOnce } from '../../database/inserts.js';
+import { insertOnce } from '../../database/insertOnce.js';
 import { nowIso, paginate } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { assertValid } from '../../http/errors.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { earliestToday } from '../../../domain/calendar.js';
 import { describeSession, periodOrder, validateClinicSession } from '../../../domain/schedule.js';
 import { isUniqueViolation } from '../../database/failures.js';
-import { insertOnce } from '../../database/inserts.js';
+import { insertOnce } from '../../database/insertOnce.js';
 import { nowIso, paginate } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { assertValid, conflict, invalid, notFound } from '../../http/errors.js';

@@ -29,7 +29,7 @@ export function schedulePreparation(app) {
   }
 
   app.jobs.every('release video covers', HOUR_MS, () =>
-    app.writeOne((trx) =>
+    app.write((trx) =>
       trx
         .deleteFrom('fileUses')
         .where('useType', '=', COVER_USE)
@@ -68,7 +68,7 @@ async function fail(app, video, error) {
     return finish(app, video, { state: 'failed', reason: error.message });
   const faults = video.faults + 1;
   if (faults >= MAX_FAULTS) await finish(app, video, { state: 'failed', reason: OUR_FAULT });
-  else await app.writeOne((trx) => update(trx, video, { faults }));
+  else await app.write((trx) => update(trx, video, { faults }));
   throw error;
 }
 

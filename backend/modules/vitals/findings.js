@@ -1,25 +1,16 @@
 import { assessVital, formatVital } from '../../../domain/vitals.js';
 import { updateReading, weightAfter, weightBefore } from './queries.js';
 
-const sourceOf = (row) => ({ sourceType: 'vital', sourceId: row.id });
-
-export const deletionOf = (row) => ({ ...sourceOf(row), deleted: true });
-
-async function assess(trx, patient, row) {
-  if (row.type !== 'weight') return assessVital(row);
-  return assessVital(row, await weightBefore(trx, row), patient);
-}
-
-/** Checks a stored reading, brings its `critical` up to date, and describes it for the alerts. */
-export async function check(trx, patient, row) {
-  const { level, summary, change, onHaemodialysis } = await assess(trx, patient, row);
-  const critical = level === 'critical';
-  if (critical !== Boolean(row.critical))
-    await updateReading(trx, row.id, { critical: Number(critical) });
+/** Checks a reading, and describes it for the alerts. */
+export async function findingOf(trx, patient, row) {
+  const source = { sourceType: 'vital', sourceId: row.id };
+  if (row.deletedAt) return { ...source, critical: false, deleted: true };
+  const previous = row.type === 'weight' && (await weightBefore(trx, row));
+  const { level, summary, change, onHaemodialysis } = assessVital(row, previous, patient);
   return {
-    ...sourceOf(row),
+    ...source,
     tag: row.type,
-    critical,
+    critical: level === 'critical',
     valueText: formatVital(row),
     summary,
     change,
@@ -31,9 +22,13 @@ export async function check(trx, patient, row) {
 /** A weight that arrives at or leaves a place changes what the next one is compared with. */
 export async function checkWeightsAfter(trx, patient, places) {
   const findings = new Map();
-  for (const place of places.filter(({ type }) => type === 'weight')) {
+  for (const place of places.filter((each) => each?.type === 'weight')) {
     const next = await weightAfter(trx, place);
-    if (next && next.id !== place.id) findings.set(next.id, await check(trx, patient, next));
+    if (!next || findings.has(next.id)) continue;
+    const finding = await findingOf(trx, patient, next);
+    if (finding.critical !== Boolean(next.critical))
+      await updateReading(trx, next.id, { critical: Number(finding.critical) });
+    findings.set(next.id, finding);
   }
   return [...findings.values()];
 }

@@ -61,7 +61,8 @@ function nearestWeight(db, row, comparison, direction) {
   const beyond = readingsOf(db, row.patientId, 'weight')
     .selectAll()
     .where('measuredAt', `${comparison}=`, row.measuredAt)
-    .where(columns, comparison, place);
+    .where(columns, comparison, place)
+    .where('id', '!=', row.id);
   return ORDER.reduce((query, name) => query.orderBy(name, direction), beyond)
     .limit(1)
     .executeTakeFirst();

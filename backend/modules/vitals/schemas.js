@@ -14,7 +14,8 @@ export const newReading = z.object({
   measuredAt: instant,
   note: text(MAX_NOTE_LENGTH).nullish(),
 });
-export const readingChanges = newReading.omit({ id: true }).partial();
+export const wholeReading = newReading.omit({ id: true });
+export const readingChanges = wholeReading.partial();
 
 export const patientQuery = z.object({ patientId: id.optional() });
 export const readingsQuery = listQuery.extend({ ...patientQuery.shape, type: type.optional() });

@@ -1,6 +1,8 @@
 import { highPressure } from '../../../testing/criticalValues.js';
+import { DOCTORS } from '../support/cast.js';
 
 export default [
+  { route: 'POST /alerts/test-message', allow: DOCTORS },
   {
     route: 'GET /alerts',
     allow: ['patient', 'adviser'],

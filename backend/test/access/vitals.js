@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { bp } from '../../../testing/readings.js';
 import { PATIENTS } from '../support/cast.js';
 
@@ -21,6 +22,11 @@ export default [
   reading('/vitals/latest'),
   reading('/vitals/trend', '&type=bp'),
   { route: 'POST /vitals', allow: PATIENTS, request: () => ({ body: bp(120, 80) }) },
+  {
+    route: 'PUT /vitals/:id',
+    allow: PATIENTS,
+    request: () => ({ path: `/vitals/${randomUUID()}`, body: bp(120, 80) }),
+  },
   changing('PATCH', { systolic: 125 }),
   changing('DELETE'),
 ];
