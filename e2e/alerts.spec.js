@@ -24,9 +24,9 @@ test('the banner says when the doctor has seen an alert, and stays until the pat
   await expect(button(home, '1 more alert')).toBeVisible();
 
   await button(desk, 'Acknowledge').first().click();
-  await expect(text(home, 'Seen by your doctor')).toBeVisible();
+  await expect(text(home, `Seen by ${doctor.displayName}`)).toBeVisible();
   await button(home, 'I have read this').click();
-  await expect(text(home, 'Sent to your doctor. Do not wait for a reply')).toBeVisible();
+  await expect(text(home, /^Sent to Dr .+ Do not wait for a reply$/)).toBeVisible();
   await button(home, 'I have read this').click();
   await expect(text(home, 'Seek care promptly')).toBeHidden();
   await expect(text(desk, 'Patient read it')).toBeVisible();

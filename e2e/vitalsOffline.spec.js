@@ -8,7 +8,9 @@ const writes = (page, handle) =>
     isWrite(route.request()) ? handle(route) : route.fallback(),
   );
 
-test('unsent changes survive a restart and are replayed in order', async ({ open }) => {
+test('unsent changes survive a restart and are sent in order, as they last stood', async ({
+  open,
+}) => {
   const patient = await people.patient();
   const page = await open(patient, '/trends?type=heartRate');
   await writes(page, (route) => route.abort());
@@ -38,7 +40,7 @@ test('unsent changes survive a restart and are replayed in order', async ({ open
   });
   await page.unrouteAll();
   await expect(page.getByText('Waiting to send')).toHaveCount(0, { timeout: 60_000 });
-  expect(accepted).toEqual(['POST 61', 'POST 62', 'POST 63', 'PATCH 71', 'DELETE']);
+  expect(accepted).toEqual(['PUT 71', 'DELETE', 'POST 63']);
   expect(await storedReadings(patient)).toMatchObject([{ value: 63 }, { value: 71 }]);
 });
 
@@ -71,14 +73,14 @@ test('offline, a sudden weight gain warns at once and says that the doctor has n
   await page.context().setOffline(true);
 
   await logReading(page, 'weight', { Weight: '72.5' });
-  await expect(text(page, 'Your doctor has not been told yet')).toBeInViewport();
+  await expect(text(page, /^Dr .+ has not been told yet$/)).toBeInViewport();
   await expect(
     text(page, 'Seek care promptly; this app is not an emergency service.'),
   ).toBeVisible();
   await expect(text(page, 'up 2.5 kg')).toBeVisible();
 
   await page.context().setOffline(false);
-  await expect(text(page, 'Sent to your doctor')).toBeVisible();
+  await expect(text(page, /^Sent to Dr /)).toBeVisible();
   expect((await doctor.must.get('/alerts')).items).toHaveLength(1);
 });
 

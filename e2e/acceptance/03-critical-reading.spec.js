@@ -15,7 +15,7 @@ test('Check 3: BP 190/100 warns the patient, and reaches the adviser as a push a
   await field(home, 'Diastolic').fill('100');
   await button(home, 'Save reading').click();
 
-  await expect(text(home, 'Sent to your doctor. Do not wait for a reply')).toBeVisible();
+  await expect(text(home, /^Sent to Dr .+ Do not wait for a reply$/)).toBeVisible();
   await expect(
     text(home, 'Seek care promptly; this app is not an emergency service.'),
   ).toBeVisible();

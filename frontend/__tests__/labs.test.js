@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { SEEK_CARE } from '../../domain/alerts.js';
+import { SEEK_CARE } from '../../domain/alertWords.js';
 import { addReport, labItem } from '../../testing/labs.js';
 import { searchTests } from '../modules/labs/testSearch';
 import { openAppAs, people, phone, setOnline, tap, type } from '../testing/app';
@@ -17,11 +17,11 @@ test('a critical result warns at once, then reaches the doctor', async () => {
   await tap('Add Potassium');
   await type('Potassium result', '6,5');
   expect(await screen.findByText('Go to emergency care now')).toBeOnTheScreen();
-  expect(screen.getByText('Your doctor has not been told yet')).toBeOnTheScreen();
+  expect(screen.getByText(/^Dr .+ has not been told yet$/)).toBeOnTheScreen();
 
   await tap('Save report');
   await screen.findByText('Your report is saved.');
-  expect(await screen.findByText('Sent to your doctor. Do not wait for a reply')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Sent to Dr .+ Do not wait for a reply$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ask a doctor about this report' })).toBeOnTheScreen();
   expect((await doctor.must.get('/alerts')).items).toMatchObject([
     { summary: 'Potassium 6.5 mmol/L' },
@@ -44,7 +44,7 @@ test('offline, a doubled creatinine warns from what the phone holds, and the for
     await screen.findByText(/needs a connection\. What you entered is kept/),
   ).toBeOnTheScreen();
   expect(screen.getByText(SEEK_CARE)).toBeOnTheScreen();
-  expect(screen.getByText('Your doctor has not been told yet')).toBeOnTheScreen();
+  expect(screen.getByText(/^Dr .+ has not been told yet$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Creatinine result')).toHaveDisplayValue('210');
   expect((await doctor.must.get('/alerts')).items).toEqual([]);
 

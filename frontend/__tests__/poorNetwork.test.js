@@ -32,10 +32,10 @@ test('a Wi-Fi sign-in page that answers every call is not taken for the server',
   phone.route = async (config) => ({ config, status: 200, headers: {}, data: '<h1>Wi-Fi</h1>' });
   await logPulse('135');
   await screen.findAllByText(/The server cannot be reached/);
-  expect(screen.getByText('Your doctor has not been told yet')).toBeOnTheScreen();
+  expect(screen.getByText(/^Dr .+ has not been told yet$/)).toBeOnTheScreen();
 
   mendNetwork();
-  await screen.findByText(/Sent to your doctor/);
+  await screen.findByText(/^Sent to Dr /);
   expect(await stored(patient, '/vitals')).toMatchObject([{ value: 135 }]);
 });
 
@@ -48,7 +48,7 @@ test('a sent reading and its banner stay on show until the lists can be read aga
   await waitFor(async () => expect(await stored(patient, '/alerts')).toHaveLength(1));
   await waitFor(() => expect(screen.queryByText('Waiting to send')).toBeNull());
   await new Promise((resolve) => setTimeout(resolve, 300));
-  expect(screen.getByText(/Sent to your doctor/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Sent to Dr /)).toBeOnTheScreen();
   expect(screen.getAllByTestId('reading')).toHaveLength(1);
 
   mendNetwork();
@@ -66,7 +66,7 @@ test('a saved critical result keeps its warning though the alerts cannot be read
   phone.route = (config, send) => (config.method === 'get' ? lose(config) : send(config));
   await tap('Save report');
   await screen.findByText('Your report is saved.');
-  await screen.findByText(/Sent to your doctor/);
+  await screen.findByText(/^Sent to Dr /);
   expect(screen.getByText('Go to emergency care now')).toBeOnTheScreen();
 
   mendNetwork();

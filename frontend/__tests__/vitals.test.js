@@ -41,15 +41,15 @@ test('a critical reading logged offline warns at once, survives a restart and th
   phone.online = false;
   await openAppAs(patient, '/health');
   await log('heart rate', { 'Heart rate': '135' });
-  await screen.findByText('Your doctor has not been told yet');
+  await screen.findByText(/^Dr .+ has not been told yet$/);
 
   await launchApp('/health');
   await screen.findByText('Waiting to send');
-  await screen.findByText('Your doctor has not been told yet');
+  await screen.findByText(/^Dr .+ has not been told yet$/);
   expect(await stored(patient)).toEqual([]);
 
   setOnline(true);
-  await screen.findByText(/Sent to your doctor/);
+  await screen.findByText(/^Sent to Dr /);
   await waitFor(() => expect(screen.queryByText('Waiting to send')).toBeNull());
   expect((await doctor.must.get('/alerts')).items).toMatchObject([
     { summary: 'Heart rate 135 bpm' },

@@ -1,4 +1,5 @@
-import { SEEK_CARE } from '../../domain/alerts';
+import { isCalm } from '../../domain/alerts';
+import { SEEK_CARE } from '../../domain/alertWords';
 import { Notice } from '../components/Notice';
 import { PagedList } from '../components/PagedList';
 import { AlertCard } from '../modules/alerts/components/AlertCard';
@@ -8,7 +9,7 @@ import { useUser } from '../services/session';
 export function AlertsScreen({ route }) {
   const isDoctor = useUser().role === 'doctor';
   const { query, alerts } = useAlerts(route.params?.patientId);
-  const mustWarn = !isDoctor && alerts.some((alert) => !alert.patientAckAt);
+  const mustWarn = !isDoctor && alerts.some((alert) => !alert.patientAckAt && !isCalm(alert));
   return (
     <PagedList
       query={query}

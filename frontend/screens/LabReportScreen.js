@@ -5,11 +5,18 @@ import { Screen } from '../components/Screen';
 import { AlertBanner } from '../modules/alerts/components/AlertBanner';
 import { LabReportView } from '../modules/labs/components/LabReportView';
 import { ReportActions } from '../modules/labs/components/ReportActions';
+import { useEarlierResults } from '../modules/labs/hooks/useEarlierResults';
 import { alertFor } from '../modules/labs/newAlert';
 import { useNameInHeader } from '../navigation/PatientName';
 import { useGo } from '../navigation/useGo';
 import { labReportQuery } from '../services/labs';
 import { useUser } from '../services/session';
+
+function OwnAlerts({ report, saved, critical }) {
+  const { latestDateOf } = useEarlierResults(report?.id);
+  const raised = { at: saved, alert: alertFor(report, critical, latestDateOf) };
+  return <AlertBanner explain={['lab']} raised={raised} />;
+}
 
 export function LabReportScreen({
   route: {
@@ -26,12 +33,7 @@ export function LabReportScreen({
   return (
     // A save starts again from the top, where any warning is.
     <Screen key={saved}>
-      {isOwn && (
-        <AlertBanner
-          explain={['lab']}
-          raised={{ at: saved, alert: alertFor(query.data, critical) }}
-        />
-      )}
+      {isOwn && <OwnAlerts report={query.data} saved={saved} critical={critical} />}
       {Boolean(saved) && <Notice icon="cloud-done" message="Your report is saved." />}
       <QueryState query={query}>
         {(report) => (

@@ -2,6 +2,7 @@ import { Screen } from '../components/Screen';
 import { SearchBox } from '../components/SearchBox';
 import { useIsWide } from '../hooks/useIsWide';
 import { useSearch } from '../hooks/useSearch';
+import { UnreachableNotice } from '../modules/alerts/components/UnreachableNotice';
 import { PermissionNotice } from '../modules/notifications/components/PermissionNotice';
 import { Applications } from '../modules/workspace/components/Applications';
 import { OpenAlerts } from '../modules/workspace/components/OpenAlerts';
@@ -14,6 +15,7 @@ export function PatientsScreen() {
   const wide = useIsWide();
   const alerts = (
     <>
+      {(wide || !q) && <UnreachableNotice />}
       {(wide || !q) && <PermissionNotice />}
       <OpenAlerts limit={wide ? 20 : 3} folded={!wide && Boolean(q)} />
     </>

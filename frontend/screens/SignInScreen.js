@@ -6,6 +6,7 @@ import { Stack } from '../components/Layout';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { SignInForm } from '../modules/accounts/components/SignInForm';
+import { UntoldNotice } from '../modules/alerts/components/UntoldNotice';
 import { colors, radius, space } from '../theme';
 
 export function SignInScreen() {
@@ -16,6 +17,7 @@ export function SignInScreen() {
       style={[styles.page, { paddingTop: top }]}
     >
       <Screen width="form" style={styles.content}>
+        <UntoldNotice />
         <Stack gap="sm" style={styles.brand}>
           <Image source={logo} aria-hidden style={styles.logo} />
           <Text variant="display" role="heading" center>

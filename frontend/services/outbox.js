@@ -20,7 +20,12 @@ const setEntries = (list) =>
   useOutboxStore.setState({ entries: list.sort((a, b) => a.order - b.order) });
 const put = (entry) => setEntries([...entries().filter(({ id }) => id !== entry.id), entry]);
 const drop = (id) => setEntries(entries().filter((entry) => entry.id !== id));
-const request = ({ method, url, data }) => api.request({ method, url, data });
+const request = ({ method, url, data }) =>
+  api.request({ method, url, data }).catch((error) => {
+    // What was deleted before it left the device is not on the server, as was wanted.
+    if (method === 'delete' && error.status === 404) return {};
+    throw error;
+  });
 
 const DEVICE_IS_FULL = 'This device is full, so this cannot wait here. Connect and try again.';
 const deviceIsFull = () => Object.assign(new Error(DEVICE_IS_FULL), { retryable: true });
@@ -37,7 +42,13 @@ function followOtherTab(id, stored) {
 
 // Loads a user's entries and starts to send them. Returns the function that closes the outbox.
 export function openOutbox(userId) {
-  const box = { userId, storage: outboxStorage(userId), lanes: {}, lastOrder: 0 };
+  const box = {
+    userId,
+    storage: outboxStorage(userId),
+    lanes: {},
+    lastOrder: 0,
+    storing: new Set(),
+  };
   open = box;
   box.loaded = box.storage
     .readAll()
@@ -62,8 +73,9 @@ export function openOutbox(userId) {
 export async function enqueue({ lane, method, url, data, alsoRefresh, meta, replaces, quiet }) {
   const box = open;
   await box.loaded;
-  const order = Math.max(Date.now(), box.lastOrder + 1, (entries().at(-1)?.order ?? 0) + 1);
-  box.lastOrder = order;
+  box.lastOrder = Math.max(Date.now(), box.lastOrder + 1, (entries().at(-1)?.order ?? 0) + 1);
+  const waiting = entries().find(({ id, state }) => id === replaces && state === 'pending');
+  const order = waiting?.order ?? box.lastOrder;
   const resources = quiet ? [] : resourcesOf(url, alsoRefresh);
   const entry = {
     id: replaces ?? newId(),
@@ -76,10 +88,14 @@ export async function enqueue({ lane, method, url, data, alsoRefresh, meta, repl
     resources,
     state: 'pending',
   };
-  const taken = await box.storage.write(entry).then(
-    () => entry,
-    () => sendUnstored(box, entry),
-  );
+  box.storing.add(entry.id);
+  const taken = await box.storage
+    .write(entry)
+    .finally(() => box.storing.delete(entry.id))
+    .then(
+      () => entry,
+      () => sendUnstored(box, entry),
+    );
   if (open === box) {
     put(taken);
     drain(box, lane);
@@ -89,8 +105,7 @@ export async function enqueue({ lane, method, url, data, alsoRefresh, meta, repl
 
 // A full device must not hold back a reading that could be sent now.
 async function sendUnstored(box, entry) {
-  const isAhead = ({ id, lane, state }) =>
-    id !== entry.id && lane === entry.lane && state === 'pending';
+  const isAhead = ({ lane, state }) => lane === entry.lane && state === 'pending';
   // A change that overtook an earlier one would then be undone by it.
   if (entry.method !== 'post' && entries().some(isAhead)) throw deviceIsFull();
   const reply = await request(entry).catch((error) => {
@@ -128,7 +143,7 @@ async function send(box, entry) {
     };
   }
   // It was replaced or discarded while on its way, or the outbox closed.
-  if (!entries().includes(entry)) return;
+  if (!entries().includes(entry) || box.storing.has(entry.id)) return;
   put(outcome);
   await (outcome.state === 'sent' ? box.storage.remove(entry.id) : box.storage.write(outcome));
 }

@@ -15,12 +15,21 @@ function parseEntry(text) {
 
 const readEntry = (key) => AsyncStorage.getItem(key).then(parseEntry, () => null);
 
+const readStored = async (prefix) => Promise.all((await keysStartingWith(prefix)).map(readEntry));
+
+// For when nobody is signed in.
+export const everyonesEntries = () =>
+  readStored('outbox:').then(
+    (stored) => stored.filter(Boolean),
+    () => [],
+  );
+
 // One key per entry: a damaged one spoils no other and is never written over.
 export function outboxStorage(userId) {
   const prefix = `outbox:${userId}:`;
   return {
     async readAll() {
-      const stored = await Promise.all((await keysStartingWith(prefix)).map(readEntry));
+      const stored = await readStored(prefix);
       const entries = stored.filter(Boolean);
       return { entries, unreadable: stored.length - entries.length };
     },

@@ -11,6 +11,7 @@ export const useSession = create(() => ({
   user: null,
   expired: false,
   followsSomeoneElse: false,
+  lostCriticalValue: false,
 }));
 
 export const useUser = () => useSession((session) => session.user);
@@ -45,7 +46,13 @@ export async function startSession({ token, user }) {
   await tokenStore.remove();
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
   await tokenStore.write(token);
-  useSession.setState({ token, user, expired: false, followsSomeoneElse });
+  useSession.setState({
+    token,
+    user,
+    expired: false,
+    followsSomeoneElse,
+    lostCriticalValue: false,
+  });
 }
 
 export async function endSession({ expired = false } = {}) {

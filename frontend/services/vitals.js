@@ -1,4 +1,4 @@
-import { discard, enqueue } from './outbox';
+import { discard, enqueue, useOutboxStore } from './outbox';
 import { listQuery, oneQuery } from './queries';
 
 export const VITALS_LANE = 'vitals';
@@ -10,30 +10,41 @@ export const trendQuery = (type, days, patientId) =>
 
 const EDITABLE = ['systolic', 'diastolic', 'value', 'measuredAt', 'note'];
 
-// `meta` holds the reading as it will be, and what the phone made of it, for lists and the banner.
-const queue = (request, reading, assessment) =>
-  enqueue({
+const unsentFor = ({ id }) =>
+  useOutboxStore
+    .getState()
+    .entries.filter(
+      ({ lane, state, meta }) => lane === VITALS_LANE && state !== 'sent' && meta.reading.id === id,
+    );
+
+// The entry takes the place of the reading's unsent ones, so a value that was put right or deleted
+// never leaves as it was. `meta` holds the reading as it will be, and what the phone made of it.
+async function queue(request, reading, assessment) {
+  const [first, ...later] = unsentFor(reading);
+  await enqueue({
+    url: `/vitals/${reading.id}`,
     ...request,
     lane: VITALS_LANE,
     alsoRefresh: ['alerts'],
     meta: { reading, assessment },
+    replaces: first?.id,
   });
+  await Promise.all(later.map(({ id }) => discard(id)));
+}
 
 export const addReading = (reading, assessment) =>
   queue({ method: 'post', url: '/vitals', data: reading }, reading, assessment);
 
 export function editReading(reading, assessment, before) {
-  const changed = EDITABLE.filter((name) => (reading[name] ?? null) !== (before[name] ?? null));
-  const data = Object.fromEntries(changed.map((name) => [name, reading[name]]));
-  return queue({ method: 'patch', url: `/vitals/${reading.id}`, data }, reading, assessment);
+  const unsent = unsentFor(reading);
+  // An unsent create may have arrived without our hearing of it, and PUT is right either way.
+  if (unsent.some(({ method }) => method !== 'patch'))
+    return queue({ method: 'put', data: reading }, reading, assessment);
+  const isChanged = (name) =>
+    (reading[name] ?? null) !== (before[name] ?? null) || unsent.some(({ data }) => name in data);
+  const data = Object.fromEntries(EDITABLE.filter(isChanged).map((name) => [name, reading[name]]));
+  return queue({ method: 'patch', data }, reading, assessment);
 }
 
-// The new entry takes the place of the refused ones, so it carries every field.
-export async function correctReading(reading, assessment, [first, ...later]) {
-  const request = { method: first.method, url: first.url, data: reading, replaces: first.id };
-  await queue(request, reading, assessment);
-  await Promise.all(later.map(({ id }) => discard(id)));
-}
-
-export const deleteReading = ({ entry, refusals, ...reading }) =>
-  queue({ method: 'delete', url: `/vitals/${reading.id}` }, { ...reading, deleted: true });
+export const deleteReading = ({ entry, ...reading }) =>
+  queue({ method: 'delete' }, { ...reading, deleted: true });

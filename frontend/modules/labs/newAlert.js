@@ -1,6 +1,9 @@
-import { isPastResult } from '../../../domain/alerts.js';
+import { ageOf } from '../../../domain/alerts.js';
 import { assessLabItem, formatLabValue } from '../../../domain/labAssessment.js';
 import { today } from '../../services/dates';
+
+export const ageOfResult = (date, latestDate) =>
+  ageOf({ measuredAt: date, latestAt: latestDate }, { today: today() });
 
 export const isAlreadyStored = (item, stored) =>
   stored?.items.some(
@@ -17,10 +20,17 @@ export function newCriticalItem(saved, before) {
 }
 
 /** That result's alert, as far as the saved report tells it. */
-export function alertFor(report, itemId) {
+export function alertFor(report, itemId, latestDateOf) {
   const item = report?.items.find(({ id }) => id === itemId);
   if (!item) return null;
   const { summary, emergency } = assessLabItem(item, report);
-  const pastResult = isPastResult(report.date, new Date(), today());
-  return { state: 'open', summary, emergency, measuredAt: report.date, pastResult };
+  return {
+    onPhone: true,
+    state: 'open',
+    sourceId: itemId,
+    summary,
+    emergency,
+    measuredAt: report.date,
+    ...ageOfResult(report.date, latestDateOf(item.code)),
+  };
 }

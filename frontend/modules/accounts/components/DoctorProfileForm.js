@@ -10,10 +10,7 @@ export function DoctorProfileForm({ onSaved }) {
   return (
     <>
       {verified && (
-        <Notice
-          tone="advisory"
-          message="A new name, hospital or licence has to be verified again. Until then you cannot see your patients or their alerts."
-        />
+        <Notice message="A moderator checks a new name, hospital or licence. Until then, patients see your approved ones, and you keep getting their alerts." />
       )}
       <Card>
         <TextField form={form} name="displayName" label="Name" icon="person" autoComplete="name" />

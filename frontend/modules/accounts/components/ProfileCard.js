@@ -3,6 +3,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useGo } from '../../../navigation/useGo';
 
@@ -10,6 +11,19 @@ function describe({ patientProfile, doctorProfile }) {
   if (doctorProfile) return `${doctorProfile.department}, ${doctorProfile.hospital}`;
   const stage = STAGES.find(({ value }) => value === patientProfile.stage);
   return `${stage.label} · Born ${patientProfile.birthYear}`;
+}
+
+function NewDetails({ profile: { newDisplayName, newHospital, verifyState, verifyReason } }) {
+  if (newDisplayName) {
+    const message = `${newDisplayName}, ${newHospital}. You stay verified meanwhile.`;
+    return (
+      <Notice icon="hourglass-top" title="New details wait for a moderator" message={message} />
+    );
+  }
+  if (verifyState !== 'verified' || !verifyReason) return null;
+  return (
+    <Notice tone="advisory" title="Your new details were not approved" message={verifyReason} />
+  );
 }
 
 export function ProfileCard({ user }) {
@@ -28,6 +42,7 @@ export function ProfileCard({ user }) {
           {user.email ?? user.phone}
         </Text>
       </Stack>
+      {user.doctorProfile && <NewDetails profile={user.doctorProfile} />}
       {hasProfile && (
         <Button
           variant="outlined"

@@ -1,4 +1,8 @@
-import { validateDoctorProfile, validatePatientProfile } from '../../../../domain/accounts.js';
+import {
+  validateDoctorProfile,
+  validatePatientProfile,
+  withNewDetails,
+} from '../../../../domain/accounts.js';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { saveDoctorProfile, savePatientProfile } from '../../../services/accounts';
@@ -37,10 +41,11 @@ export function usePatientProfileForm(onSaved) {
 }
 
 export function useDoctorProfileForm(onSaved) {
-  const { displayName, doctorProfile: saved } = useUser();
+  const { displayName, doctorProfile } = useUser();
+  const saved = doctorProfile && withNewDetails({ displayName, ...doctorProfile });
   const form = useSaveForm({
     defaultValues: {
-      displayName: displayName ?? '',
+      displayName: saved?.displayName ?? '',
       hospital: saved?.hospital ?? '',
       department: saved?.department ?? '',
       title: saved?.title ?? '',

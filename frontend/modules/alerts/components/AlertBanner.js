@@ -1,33 +1,40 @@
-import { otherAlertsText } from '../../../../domain/alerts';
+import { isCalm } from '../../../../domain/alerts';
+import { counted } from '../../../../domain/alertWords';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useGo } from '../../../navigation/useGo';
 import { RelatedContent } from '../../content/components/RelatedContent';
 import { useBanner } from '../hooks/useBanner';
 import { AcknowledgeButton } from './AcknowledgeButton';
-import { SeekCareNotice } from './SeekCareNotice';
+import { AlertNotice } from './AlertNotice';
 
-// The latest alert that the patient has not acknowledged, sent or not. An alert whose
-// source is in `explain` has the doctor's lessons on it below. `raised` is the `alert` that a save
-// has just raised, to stand in until the alerts have been read since `at`.
+function nounFor(alert) {
+  if (alert.history) return 'more old result';
+  return isCalm(alert) ? 'more note' : 'more alert';
+}
+
+// The most urgent alert that the patient has not acknowledged, sent or not. An alert whose source
+// is in `explain` has the doctor's lessons on it below. `raised` is as `useBanner` takes it.
 export function AlertBanner({ explain = [], raised }) {
-  const { query, banner } = useBanner();
+  const { query, banner } = useBanner(raised);
   const go = useGo();
-  if (raised?.alert && query.dataUpdatedAt < raised.at)
-    return <SeekCareNotice alert={raised.alert} />;
   if (!banner) {
     return query.isError && <Notice tone="advisory" message="We could not check for alerts." />;
   }
   const { alert, others } = banner;
   return (
     <>
-      <SeekCareNotice alert={alert}>
-        <AcknowledgeButton alert={alert} />
+      <AlertNotice alert={alert}>
+        <AcknowledgeButton alert={{ ...alert, withEarlierHistory: alert.history }} />
         {others > 0 && (
-          <Button variant="text" label={otherAlertsText(others)} onPress={() => go.to('Alerts')} />
+          <Button
+            variant="text"
+            label={counted(others, nounFor(alert))}
+            onPress={() => go.to('Alerts')}
+          />
         )}
-      </SeekCareNotice>
-      {explain.includes(alert.sourceType) && <RelatedContent tag={alert.tag} />}
+      </AlertNotice>
+      {explain.includes(alert.sourceType) && !isCalm(alert) && <RelatedContent tag={alert.tag} />}
     </>
   );
 }

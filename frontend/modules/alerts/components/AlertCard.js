@@ -1,10 +1,6 @@
 import { StyleSheet } from 'react-native';
-import {
-  deliveryStatus,
-  EMERGENCY,
-  needsEmergencyCare,
-  urgencyOf,
-} from '../../../../domain/alerts';
+import { needsEmergencyCare, urgencyOf } from '../../../../domain/alerts';
+import { EMERGENCY } from '../../../../domain/alertWords';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -18,8 +14,10 @@ import { colors, space } from '../../../theme';
 import { measuredText, URGENCY_BADGES } from '../wording';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { AlertMarks } from './AlertMarks';
+import { StatusLine } from './StatusLine';
 
 function StateBadge({ alert }) {
+  if (alert.history) return <Badge icon="history" label="History" />;
   if (alert.state !== 'open') return <Badge icon="done-all" label="Acknowledged" />;
   const urgency = urgencyOf(alert);
   // AlertMarks names these two more exactly.
@@ -27,7 +25,6 @@ function StateBadge({ alert }) {
 }
 
 function ForPatient({ alert }) {
-  const { adviser } = useUser();
   return (
     <>
       {needsEmergencyCare(alert) && !alert.patientAckAt && (
@@ -35,18 +32,25 @@ function ForPatient({ alert }) {
           {EMERGENCY}
         </Text>
       )}
-      <Text>{deliveryStatus(alert, Boolean(adviser))}</Text>
+      <StatusLine alert={alert} />
     </>
   );
 }
 
-function ForDoctor({ alert: { patientAckAt } }) {
+function ForDoctor({ alert: { patientAckAt, doctorAckAt, doctorName } }) {
   return (
-    <Text variant="muted">
-      {patientAckAt
-        ? `Patient read it: ${formatMoment(patientAckAt)}`
-        : 'Patient has not marked it read'}
-    </Text>
+    <>
+      {doctorAckAt && (
+        <Text variant="muted">
+          Seen by {doctorName ?? 'a former doctor'}: {formatMoment(doctorAckAt)}
+        </Text>
+      )}
+      <Text variant="muted">
+        {patientAckAt
+          ? `Patient read it: ${formatMoment(patientAckAt)}`
+          : 'Patient has not marked it read'}
+      </Text>
+    </>
   );
 }
 
@@ -70,7 +74,7 @@ export function AlertCard({ alert, named }) {
         {isDoctor ? <ForDoctor alert={alert} /> : <ForPatient alert={alert} />}
       </Stack>
       <Row wrap top>
-        <AcknowledgeButton alert={alert} />
+        {!(isDoctor && alert.history) && <AcknowledgeButton alert={alert} />}
         <Button variant="text" icon="show-chart" label="Trend" onPress={openTrend} />
       </Row>
     </Card>

@@ -1,4 +1,4 @@
-import { alertMarks, correctionText } from '../../../../domain/alerts';
+import { alertMarks, correctionText } from '../../../../domain/alertWords';
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';

@@ -1,26 +1,28 @@
 import { StyleSheet } from 'react-native';
-import {
-  DELIVERY,
-  deliveryStatus,
-  EMERGENCY,
-  needsEmergencyCare,
-  SEEK_CARE,
-} from '../../../../domain/alerts';
+import { needsEmergencyCare } from '../../../../domain/alerts';
+import { EMERGENCY, SEEK_CARE } from '../../../../domain/alertWords';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useUser } from '../../../services/session';
 import { colors, tones, useTextScale } from '../../../theme';
-import { AlertMarks } from './AlertMarks';
 import { measuredText } from '../wording';
+import { AlertMarks } from './AlertMarks';
+import { StatusLine } from './StatusLine';
 
-// The warning for a critical value. `alert` is the server's, or for a value that has not been
-// sent, `{ summary, emergency, unsent: true }`. Children go at the foot.
-export function SeekCareNotice({ alert, children }) {
-  const status = deliveryStatus(alert, Boolean(useUser().adviser));
+function headingOf({ sourceDeleted, valueCorrected, history }) {
+  if (sourceDeleted) return { icon: 'delete-outline', title: 'A critical value was deleted' };
+  if (valueCorrected) return { icon: 'edit', title: 'This is no longer critical' };
+  if (history) return { icon: 'history', title: 'An old result' };
+  return { tone: 'critical', title: SEEK_CARE };
+}
+
+// The warning for a critical value, or a calm note once it asks for no care. `alert` is the
+// server's, or for a value that has not been sent, `{ summary, emergency, unsent: true }`.
+// Children go at the foot.
+export function AlertNotice({ alert, children }) {
   const largeText = useTextScale() >= 1.5;
   return (
-    <Notice tone="critical" title={SEEK_CARE}>
+    <Notice {...headingOf(alert)}>
       {needsEmergencyCare(alert) && (
         <Text variant={largeText ? 'strong' : 'title'} color={tones.critical.color}>
           {EMERGENCY}
@@ -30,9 +32,7 @@ export function SeekCareNotice({ alert, children }) {
         <Text variant="heading">{alert.summary}</Text>
         {alert.measuredAt && <Text variant="muted">{measuredText(alert)}</Text>}
         <AlertMarks alert={alert} />
-        <Text variant="strong" color={status === DELIVERY.seen ? colors.text : colors.danger}>
-          {status}
-        </Text>
+        <StatusLine alert={alert} />
         {children}
       </Card>
     </Notice>

@@ -2,10 +2,9 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { readableData } from '../../../components/QueryState';
 import { alertsQuery } from '../../../services/alerts';
 import { itemsOf } from '../../../services/queries';
-import { useUnsentAlerts } from './useUnsentAlerts';
+import { useWithUnsent } from './useWithUnsent';
 
 export function useAlerts(patientId) {
   const query = useInfiniteQuery(alertsQuery(patientId));
-  const stored = itemsOf(readableData(query));
-  return { query, alerts: [...useUnsentAlerts(stored).reverse(), ...stored] };
+  return { query, alerts: useWithUnsent(itemsOf(readableData(query))) };
 }

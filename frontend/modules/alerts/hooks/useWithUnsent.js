@@ -1,3 +1,4 @@
+import { ageOf, isWithdrawn } from '../../../../domain/alerts';
 import { formatVital } from '../../../../domain/vitals';
 import { useOutbox } from '../../../services/outbox';
 
@@ -9,6 +10,7 @@ const isCritical = ({ meta, reply }) =>
   !meta.reading.deleted && (reply?.critical ?? meta.assessment.level === 'critical');
 
 function alertOf({ id, state, meta: { reading, assessment } }) {
+  const { measuredAt } = reading;
   return {
     id,
     onPhone: true,
@@ -19,12 +21,25 @@ function alertOf({ id, state, meta: { reading, assessment } }) {
     tag: reading.type,
     summary: assessment.summary,
     valueText: formatVital(reading),
-    measuredAt: reading.measuredAt,
+    measuredAt,
+    routineHaemodialysis: assessment.onHaemodialysis,
+    ...ageOf({ measuredAt, latestAt: assessment.latestAt }, { now: Date.now() }),
   };
 }
 
-// Alerts for the critical readings in the outbox that `stored` does not hold yet, oldest first.
-export function useUnsentAlerts(stored) {
+// A stored alert as an entry will leave it. One for a new critical value takes its place.
+function afterEntry(alert, entry) {
+  if (!entry || entry.state === 'failed' || isWithdrawn(alert)) return [alert];
+  const { reading } = entry.meta;
+  if (isCritical(entry)) return alert.valueText === formatVital(reading) ? [alert] : [];
+  const marks = reading.deleted
+    ? { sourceDeleted: true }
+    : { valueCorrected: true, correctedValue: formatVital(reading) };
+  return [{ ...alert, ...marks, unsent: entry.state === 'pending' }];
+}
+
+// The `stored` alerts with what the outbox adds to them and changes. Its own come first, newest first.
+export function useWithUnsent(stored) {
   const entries = useOutbox('vitals').filter((entry) => !onlyEditsNote(entry));
   const lastOfEach = new Map(entries.map((entry) => [entry.meta.reading.id, entry]));
   const isStored = ({ sourceId, valueText }) =>
@@ -32,8 +47,9 @@ export function useUnsentAlerts(stored) {
       (alert) =>
         alert.sourceId === sourceId && alert.valueText === valueText && !alert.valueCorrected,
     );
-  return [...lastOfEach.values()]
-    .filter(isCritical)
-    .map(alertOf)
-    .filter((alert) => !isStored(alert));
+  const onPhone = [...lastOfEach.values()].filter(isCritical).map(alertOf);
+  return [
+    ...onPhone.filter((alert) => !isStored(alert)).reverse(),
+    ...stored.flatMap((alert) => afterEntry(alert, lastOfEach.get(alert.sourceId))),
+  ];
 }

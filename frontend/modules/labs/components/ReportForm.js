@@ -30,7 +30,7 @@ function QuestionDialog({ title, message, answers, onAnswer, onClose }) {
 
 export function ReportForm({ stored, screenRef }) {
   const { form, question } = useReportForm(stored);
-  const { lastReport, lastUnitOf, creatinineHistory } = useEarlierResults(stored?.id);
+  const { lastReport, lastUnitOf, latestDateOf, creatinineHistory } = useEarlierResults(stored?.id);
   const rows = useFieldArray({ control: form.control, name: 'items', keyName: 'key' });
   const { errors, isSubmitting, isSubmitted } = form.formState;
   // Once Save has been pressed, the patient is looking there, so the full warning moves beside it.
@@ -51,6 +51,7 @@ export function ReportForm({ stored, screenRef }) {
       form={form}
       stored={stored}
       creatinineHistory={creatinineHistory}
+      latestDateOf={latestDateOf}
       isSending={isSubmitting || Boolean(form.failure)}
     >
       <Card>

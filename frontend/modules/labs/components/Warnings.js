@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { Notice } from '../../../components/Notice';
-import { SeekCareNotice } from '../../alerts/components/SeekCareNotice';
+import { AlertNotice } from '../../alerts/components/AlertNotice';
+import { useTellIfLost } from '../../alerts/hooks/useTellIfLost';
 import { useWarnings } from '../hooks/useWarnings';
 
 const Warnings = createContext([]);
@@ -8,19 +9,21 @@ const Warnings = createContext([]);
 // It watches the results in the form's place, so that a digit does not redraw every row.
 export function WarningsProvider({ children, ...options }) {
   const warnings = useWarnings(options);
+  useTellIfLost(warnings.some((each) => each?.level === 'critical' && !each.history));
   return <Warnings value={warnings}>{children}</Warnings>;
 }
 
 export function RowWarning({ index, brief }) {
   const warning = use(Warnings)[index];
   if (!warning) return null;
-  if (warning.level === 'critical' && !brief) return <SeekCareNotice alert={warning} />;
-  return <Notice tone={warning.level} message={warning.note} />;
+  if (warning.level === 'critical' && !brief) return <AlertNotice alert={warning} />;
+  const isOld = warning.level === 'critical' && warning.history;
+  return <Notice tone={isOld ? 'info' : warning.level} message={warning.note} />;
 }
 
 export function CriticalWarnings() {
   return use(Warnings).map(
     (warning, index) =>
-      warning?.level === 'critical' && <SeekCareNotice key={index} alert={warning} />,
+      warning?.level === 'critical' && <AlertNotice key={index} alert={warning} />,
   );
 }

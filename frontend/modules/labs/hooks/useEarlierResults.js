@@ -8,9 +8,11 @@ export function useEarlierResults(editedId) {
     ({ id }) => id !== editedId,
   );
   const tests = itemsOf(useInfiniteQuery(labTestsQuery()).data);
+  const latestOf = (code) => tests.find(({ testKey }) => testKey === code)?.latest;
   return {
     lastReport: reports.find(({ items }) => items.length > 0),
-    lastUnitOf: (code) => tests.find(({ testKey }) => testKey === code)?.latest.typed.unit,
+    lastUnitOf: (code) => latestOf(code)?.typed.unit,
+    latestDateOf: (code) => (latestOf(code)?.reportId === editedId ? null : latestOf(code)?.date),
     creatinineHistory: [...reports]
       .reverse()
       .flatMap(({ date, items }) =>

@@ -1,11 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { isPastResult } from '../../../../domain/alerts.js';
 import { assessLabItems } from '../../../../domain/labAssessment.js';
-import { today } from '../../../services/dates';
 import { useUser } from '../../../services/session';
 import { questionAbout, readableItem } from '../formValues';
-import { isAlreadyStored } from '../newAlert';
+import { ageOfResult, isAlreadyStored } from '../newAlert';
 
 // On the way to 250, platelets pass through a critical 25.
 const TYPING_PAUSE_MS = 900;
@@ -22,21 +20,20 @@ function useIsTyping(rows) {
 }
 
 /** For each row, the server's own verdict reached on the phone, or null when there is nothing to say. */
-export function useWarnings({ form, stored, creatinineHistory, isSending }) {
+export function useWarnings({ form, stored, creatinineHistory, latestDateOf, isSending }) {
   const { patientProfile } = useUser();
   const [date, rows] = useWatch({ control: form.control, name: ['date', 'items'] });
   const isTyping = useIsTyping(rows);
   const items = rows.map((row) => (questionAbout(row) ? null : readableItem(row)));
   const readable = items.filter(Boolean);
   const verdicts = assessLabItems({ date, items: readable }, patientProfile, creatinineHistory);
-  const pastResult = isPastResult(date, new Date(), today());
 
   return items.map((item, row) => {
     if (!item || (isTyping(rows[row]) && !isSending)) return null;
     if (date === stored?.date && isAlreadyStored(item, stored)) return null;
     const verdict = verdicts[readable.indexOf(item)];
-    return verdict.level === 'none'
-      ? null
-      : { ...verdict, measuredAt: pastResult ? date : null, pastResult, unsent: true };
+    if (verdict.level === 'none') return null;
+    const age = ageOfResult(date, latestDateOf(item.code));
+    return { ...verdict, ...age, measuredAt: age.pastResult ? date : null, unsent: true };
   });
 }

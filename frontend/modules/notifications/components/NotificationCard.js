@@ -7,6 +7,8 @@ import { formatMoment } from '../../../services/dates';
 
 const ICONS = {
   alert: 'warning',
+  oldResults: 'history',
+  unreachable: 'unsubscribe',
   application: 'how-to-reg',
   verification: 'verified-user',
   content: 'menu-book',

@@ -16,13 +16,56 @@ const BADGES = {
   rejected: { tone: 'error', icon: 'gpp-bad', label: 'Rejected' },
 };
 
+function Reject({ doctor, about, label }) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button variant="danger" icon="block" label={label} onPress={() => setAsking(true)} />
+      {asking && (
+        <RejectionDialog
+          doctor={doctor}
+          about={about}
+          label={label}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function NewDetails({ doctor }) {
+  const { newDisplayName, newHospital, newLicenseFileKey, licenseFileKey } = doctor;
+  return (
+    <Card inset title="New details, waiting">
+      <Stack gap="xs">
+        <Text variant="strong">{newDisplayName}</Text>
+        <Text>{newHospital}</Text>
+        {newLicenseFileKey !== licenseFileKey && <Text>A new licence, shown first above</Text>}
+      </Stack>
+      <Grid maxColumns={2}>
+        <ActionButton
+          variant="outlined"
+          icon="check"
+          label="Approve"
+          ask={{ title: `Approve ${newDisplayName}?`, message: 'Patients will see these details.' }}
+          action={() => decideVerification(doctor, { state: 'verified', about: 'newDetails' })}
+        />
+        <Reject doctor={doctor} about="newDetails" label="Reject" />
+      </Grid>
+    </Card>
+  );
+}
+
 export function CandidateCard({ doctor }) {
-  const [rejecting, setRejecting] = useState(false);
   const { displayName, title, department, hospital, bio, verifyState, verifyReason } = doctor;
+  const { unreachableSince } = doctor;
   const rejectLabel = verifyState === 'verified' ? 'Withdraw verification' : 'Reject';
 
   return (
     <Card title={displayName} action={<Badge {...BADGES[verifyState]} />}>
+      {unreachableSince && (
+        <Badge tone="error" label={`Not reachable: ${formatMoment(unreachableSince)}`} />
+      )}
       <Stack gap="xs">
         <Text variant="strong">{hospital}</Text>
         <Text>{[title, department].filter(Boolean).join(', ')}</Text>
@@ -31,6 +74,7 @@ export function CandidateCard({ doctor }) {
       </Stack>
       <Attachments files={doctor.attachments.map((file) => ({ ...file, name: 'Licence' }))} />
       {Boolean(verifyReason) && <Text>Reason given: {verifyReason}</Text>}
+      {doctor.newDisplayName && <NewDetails doctor={doctor} />}
       <Grid maxColumns={verifyState === 'pending' ? 2 : 1}>
         {verifyState !== 'verified' && (
           <ActionButton
@@ -42,21 +86,13 @@ export function CandidateCard({ doctor }) {
               message:
                 'Check that the licence is theirs. Patients will be able to share their records with them.',
             }}
-            action={() => decideVerification(doctor, 'verified')}
+            action={() => decideVerification(doctor, { state: 'verified', about: 'doctor' })}
           />
         )}
         {verifyState !== 'rejected' && (
-          <Button
-            variant="danger"
-            icon="block"
-            label={rejectLabel}
-            onPress={() => setRejecting(true)}
-          />
+          <Reject doctor={doctor} about="doctor" label={rejectLabel} />
         )}
       </Grid>
-      {rejecting && (
-        <RejectionDialog doctor={doctor} label={rejectLabel} onClose={() => setRejecting(false)} />
-      )}
     </Card>
   );
 }

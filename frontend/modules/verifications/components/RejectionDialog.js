@@ -8,22 +8,22 @@ import { useSaveForm } from '../../../hooks/useSaveForm';
 import { decideVerification } from '../../../services/verifications';
 
 const CONSEQUENCES = {
-  pending:
-    'They can correct their details and ask again. If they already supervise patients, that ends and the patients are told.',
+  newDetails: 'They stay verified under their earlier details, and keep their patients.',
+  pending: 'They can correct their details and ask again.',
   verified:
     'This doctor will lose any patients they supervise, and stop getting their alerts. The patients will be told.',
 };
 
-export function RejectionDialog({ doctor, label, onClose }) {
+export function RejectionDialog({ doctor, about, label, onClose }) {
   const form = useSaveForm({
     defaultValues: { reason: '' },
     validate: validateRejection,
-    save: ({ reason }) => decideVerification(doctor, 'rejected', reason),
+    save: ({ reason }) => decideVerification(doctor, { state: 'rejected', about, reason }),
     onSaved: onClose,
   });
   return (
     <Dialog title={doctor.displayName} onClose={onClose}>
-      <Text>{CONSEQUENCES[doctor.verifyState]}</Text>
+      <Text>{CONSEQUENCES[about] ?? CONSEQUENCES[doctor.verifyState]}</Text>
       <TextField
         form={form}
         name="reason"

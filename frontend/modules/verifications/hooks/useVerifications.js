@@ -7,6 +7,7 @@ const QUEUES = [
   { value: 'pending', label: 'Waiting', whenEmpty: 'No doctor is waiting to be verified.' },
   { value: 'verified', label: 'Verified', whenEmpty: 'No doctor has been verified yet.' },
   { value: 'rejected', label: 'Rejected', whenEmpty: 'No doctor has been rejected.' },
+  { value: 'unreachable', label: 'Not reachable', whenEmpty: 'No alert message has failed.' },
 ];
 
 export function useVerifications() {

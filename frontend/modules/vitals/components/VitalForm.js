@@ -1,4 +1,4 @@
-import { SEEK_CARE } from '../../../../domain/alerts';
+import { CRITICAL_THEN, SEEK_CARE } from '../../../../domain/alertWords';
 import { VITALS } from '../../../../domain/vitals';
 import { ActionButton } from '../../../components/ActionButton';
 import { Button } from '../../../components/Button';
@@ -10,6 +10,7 @@ import { Grid } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { useGo } from '../../../navigation/useGo';
 import { deleteReading } from '../../../services/vitals';
+import { useTellIfLost } from '../../alerts/hooks/useTellIfLost';
 import { useVitalForm } from '../hooks/useVitalForm';
 import { ICONS } from '../looks';
 import { ValueFields } from './ValueFields';
@@ -22,8 +23,10 @@ const ASK_TO_DELETE = {
 };
 
 function Warning({ assessment, unsaved }) {
+  useTellIfLost(unsaved && assessment?.level === 'critical' && !assessment.history);
   if (assessment?.level === 'advisory') return <Notice tone="advisory" message={assessment.note} />;
   if (assessment?.level !== 'critical') return null;
+  if (assessment.history) return <Notice icon="history" message={CRITICAL_THEN} />;
   return (
     <Notice
       tone="critical"

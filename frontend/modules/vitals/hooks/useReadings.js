@@ -9,9 +9,13 @@ import { latestReadingsQuery, readingsQuery, VITALS_LANE } from '../../../servic
 function changeOf(entry, earlier) {
   const { reading, assessment } = entry.meta;
   const critical = assessment ? assessment.level === 'critical' : reading.critical;
-  const refusals = [...(earlier?.refusals ?? []), ...(entry.state === 'failed' ? [entry] : [])];
   // The first refusal is the cause of any later one, so it is the one to show.
-  return { ...reading, critical, ...entry.reply, entry: refusals[0] ?? entry, refusals };
+  return {
+    ...reading,
+    critical,
+    ...entry.reply,
+    entry: isRefused(earlier) ? earlier.entry : entry,
+  };
 }
 
 // Each reading that the outbox is adding, editing or deleting, as it will be, with its `entry`.
@@ -27,7 +31,7 @@ export function useChangedReadings(type) {
   }, [entries, type]);
 }
 
-export const isRefused = (reading) => reading.entry?.state === 'failed';
+export const isRefused = (reading) => reading?.entry?.state === 'failed';
 export const counts = (reading) => !reading.deleted && !isRefused(reading);
 
 // Every reading of one type, newest first, with unsent changes.

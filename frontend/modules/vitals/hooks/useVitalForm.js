@@ -2,14 +2,16 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ageOf } from '../../../../domain/alerts';
 import { assessVital, findPreviousReading, readVitalForm, VITALS } from '../../../../domain/vitals';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useNow } from '../../../hooks/useNow';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useGo } from '../../../navigation/useGo';
 import { formatTime } from '../../../services/dates';
 import { newId } from '../../../services/ids';
 import { useUser } from '../../../services/session';
-import { addReading, correctReading, editReading } from '../../../services/vitals';
+import { addReading, editReading } from '../../../services/vitals';
 import { counts, isRefused, useReadings, useRecentReadings } from './useReadings';
 
 function textOf({ measuredAt, note, ...reading }) {
@@ -50,13 +52,21 @@ export function useVitalForm(type, existing) {
     return { reading: { ...reading, id: start.id }, fields: time ? { ...others, time } : others };
   }
 
-  const assess = (reading) =>
-    assessVital(reading, findPreviousReading(reading, known), patientProfile);
+  function assess(reading) {
+    const others = known.filter((each) => each.type === type && each.id !== reading.id);
+    const latestAt = others
+      .map(({ measuredAt }) => measuredAt)
+      .sort()
+      .at(-1);
+    return {
+      ...assessVital(reading, findPreviousReading(reading, others), patientProfile),
+      latestAt,
+    };
+  }
 
   function save(values) {
     const { reading } = read(values);
     if (!existing) return addReading(reading, assess(reading));
-    if (isRefused(existing)) return correctReading(reading, assess(reading), existing.refusals);
     return editReading(reading, assess(reading), start);
   }
 
@@ -77,5 +87,10 @@ export function useVitalForm(type, existing) {
 
   const { reading, fields } = read(useWatch({ control: form.control }));
   const hasNumbers = VITALS[type].fields.every(({ name }) => !fields[name]);
-  return { form, unfolded, unfold, assessment: hasNumbers ? assess(reading) : null };
+  const assessment = hasNumbers ? assess(reading) : null;
+  const { history } = ageOf(
+    { measuredAt: reading.measuredAt ?? thisMoment(), ...assessment },
+    { now: useNow() },
+  );
+  return { form, unfolded, unfold, assessment: assessment && { ...assessment, history } };
 }
