@@ -104,6 +104,16 @@ test('Creatinine 380, 372, 365, 358 and 330, entered newest first, leaves no red
   assert.deepEqual([await openOf(doctor), (await toldTo(doctor)).length], [[], 1]);
 });
 
+test('The same with today’s 380 first ends as a calm note, and its messages stop', async () => {
+  const { patient } = await boundPair(people, { stage: 'ckd4' });
+  for (const [index, value] of [380, 372, 365, 358, 330].entries())
+    await add(patient, index * 180, 'creatinine', value);
+  const { total, calm } = await patient.must.get('/alerts?unseen=true');
+  assert.deepEqual([total, calm], [2, 2]);
+  const own = app.db.selectFrom('alerts').select('id').where('patientId', '=', patient.id);
+  assert.deepEqual(await own.where('messageDueAt', 'is not', null).execute(), []);
+});
+
 test('Creatinine 820 from before the transplant date does not alert', async () => {
   const transplanted = { stage: 'postTransplant', transplantDate: dateDaysAgo(3) };
   const { patient } = await boundPair(people, transplanted);

@@ -128,7 +128,8 @@ test('an unsent reading does not cover an emergency', async () => {
   await screen.findByText('Go to emergency care now');
   setOnline(false);
   await enterHighPressure();
-  await screen.findAllByText('1 more alert');
+  await screen.findByText('190/100 mmHg is kept here, and will be sent.');
+  expect(screen.getByText('1 more alert')).toBeOnTheScreen();
   expect(screen.getByText('Go to emergency care now')).toBeOnTheScreen();
 });
 

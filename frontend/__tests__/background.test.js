@@ -18,7 +18,6 @@ test('a doctor who leaves the app hears of an alert: on Android at once, on iOS 
   await openSettled(doctor);
   const { socket } = phone;
   setAppState('background');
-  // A suspended iOS app could sound nothing, and an open socket would hold back the server's mail.
   await waitFor(() =>
     expect(socket.readyState).toBe(Platform.OS === 'ios' ? socket.CLOSED : socket.OPEN),
   );

@@ -31,7 +31,7 @@ export function TrendsScreen({ navigation, route: { params = {} } }) {
       header={
         <>
           {!patientId && <ReadingNotices />}
-          <SavedNotice reading={readings.find(({ id }) => id === savedId)} />
+          {savedId && <SavedNotice reading={readings.find(({ id }) => id === savedId)} />}
           <TypeChips value={type} onChange={(next) => navigation.setParams({ type: next })} />
           <TrendCard type={type} days={days} onDays={setDays} patientId={patientId} />
           {!patientId && (

@@ -75,7 +75,7 @@ export const pushChannel = {
     registered = false;
     pushChannel.rest();
   },
-  // Closes the link until `wake`, so that the server mails an alert that this app could not sound.
+  // Closes the link until `wake`, which then need not wait to learn that the old one has died.
   rest() {
     failures = 0;
     disconnect();

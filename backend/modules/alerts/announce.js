@@ -1,7 +1,7 @@
 // An alert names the notification that told of it, and a notification's words follow from its alerts.
 import { randomUUID } from 'node:crypto';
 import { isWithdrawn, needsEmergencyCare, rankOf } from '../../../domain/alerts.js';
-import { correctionText, counted } from '../../../domain/alertWords.js';
+import { counted } from '../../../domain/alertWords.js';
 import { HOUR_MS } from '../../../domain/calendar.js';
 import { nowIso } from '../../database/queries.js';
 import { publish } from '../../services/liveFeed.js';
@@ -17,7 +17,9 @@ const byUrgency = (alerts) => alerts.toSorted((a, b) => rankOf(b) - rankOf(a));
 function lineOf(alert) {
   const { summary } = presentAlert(alert);
   if (alert.sourceDeleted) return `${summary} (reading deleted)`;
-  return alert.valueCorrected ? `${summary} (value corrected. ${correctionText(alert)})` : summary;
+  if (!alert.valueCorrected) return summary;
+  const isSameValue = alert.correctedValue === alert.valueText;
+  return `${summary} (${isSameValue ? 'no longer critical' : `value corrected to ${alert.correctedValue}`})`;
 }
 
 function listOf(alerts) {
