@@ -14,7 +14,7 @@ test('a doctor formats, previews and publishes an article', async () => {
   await type('Article', 'Cook with herbs.');
   const selection = { start: 10, end: 15 };
   fireEvent(screen.getByLabelText('Article'), 'selectionChange', { nativeEvent: { selection } });
-  fireEvent.press(screen.getAllByRole('button', { name: 'Bold' })[0]);
+  await tap('Bold', 'button', 0);
   await screen.findByText('Draft saved');
 
   await tap('Preview');

@@ -94,7 +94,7 @@ test('a copy goes when its article is unpublished, and at sign-out', async () =>
   await launchApp('/me');
   await tap('Sign out');
   await waitFor(() => expect(screen.getAllByRole('button', { name: 'Sign out' })).toHaveLength(2));
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' })[1]);
+  await tap('Sign out');
   await waitFor(() => expect(phone.files.size).toBe(0));
 });
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { NOTICE_MS, useSettling } from './taps/useSettling';
 import { Text } from './Text';
 
 const useQuestion = create(() => ({ question: null }));
@@ -14,6 +15,8 @@ export function ConfirmDialog() {
   const { question } = useQuestion();
   // A question left open when a session ends must not be put to the next account.
   useEffect(() => () => useQuestion.setState({ question: null }), []);
+  // The focus lands on the first button, where a second Enter would confirm unread.
+  const { settling } = useSettling(NOTICE_MS, question);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, resolve } = question;
   function answer(confirmed) {
@@ -26,7 +29,7 @@ export function ConfirmDialog() {
       <Button
         variant={danger ? 'danger' : 'filled'}
         label={confirmLabel}
-        onPress={() => answer(true)}
+        onPress={() => settling || answer(true)}
       />
       <Button variant="outlined" label={cancelLabel} onPress={() => answer(false)} />
     </Dialog>

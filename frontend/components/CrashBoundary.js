@@ -13,7 +13,7 @@ export class CrashBoundary extends Component {
   render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Screen style={{ justifyContent: 'center' }}>
+      <Screen style={{ flexGrow: 1, justifyContent: 'center' }}>
         <EmptyState
           icon="error-outline"
           message="This page could not be shown. What you saved is kept. Check your connection and try again."

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-nativ
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space, widths } from '../theme';
+import { OverlayLayer } from './taps/Layer';
 import { Text } from './Text';
 
 // Shown while mounted. React Native's Modal, unlike Paper's, keeps keyboard and reader focus inside.
@@ -15,18 +16,20 @@ export function Dialog({ title, onClose, children }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-          contentContainerStyle={[styles.centre, clearOfBars]}
-        >
-          <Surface elevation={2} style={styles.sheet}>
-            <Text variant="heading">{title}</Text>
-            {children}
-          </Surface>
-        </ScrollView>
-      </KeyboardAvoidingView>
+      <OverlayLayer>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={[styles.centre, clearOfBars]}
+          >
+            <Surface elevation={2} style={styles.sheet}>
+              <Text variant="heading">{title}</Text>
+              {children}
+            </Surface>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </OverlayLayer>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { colors, space } from '../theme';
 import { Button } from './Button';
+import { OverlayLayer } from './taps/Layer';
 
 // A dark sheet over the whole app, shown while mounted.
 export function FullScreen({ label, onClose, closeButton = true, children }) {
@@ -11,20 +12,22 @@ export function FullScreen({ label, onClose, closeButton = true, children }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <SafeAreaProvider>
-        <SafeAreaView style={styles.sheet}>
-          {closeButton && (
-            <Button
-              variant="outlined"
-              icon="close"
-              label="Close"
-              onPress={onClose}
-              style={styles.close}
-            />
-          )}
-          {children}
-        </SafeAreaView>
-      </SafeAreaProvider>
+      <OverlayLayer>
+        <SafeAreaProvider>
+          <SafeAreaView style={styles.sheet}>
+            {closeButton && (
+              <Button
+                variant="outlined"
+                icon="close"
+                label="Close"
+                onPress={onClose}
+                style={styles.close}
+              />
+            )}
+            {children}
+          </SafeAreaView>
+        </SafeAreaProvider>
+      </OverlayLayer>
     </Modal>
   );
 }

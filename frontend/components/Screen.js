@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../hooks/useIsCramped';
 import { space, widths } from '../theme';
+import { checkForMovement } from './taps/movement';
 
 // The readable column that every scrolling page uses, clear of the notch and the home bar.
 export function useColumnStyle(width = 'column') {
@@ -17,7 +18,14 @@ export function useColumnStyle(width = 'column') {
   ];
 }
 
-export function Screen({ width, style, ...props }) {
+const alsoChecking =
+  (handler) =>
+  (...change) => {
+    checkForMovement();
+    handler?.(...change);
+  };
+
+export function Screen({ width, style, onLayout, onContentSizeChange, ...props }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -25,11 +33,14 @@ export function Screen({ width, style, ...props }) {
       automaticallyAdjustKeyboardInsets
       tabIndex={0}
       contentContainerStyle={[useColumnStyle(width), style]}
+      onLayout={alsoChecking(onLayout)}
+      onContentSizeChange={alsoChecking(onContentSizeChange)}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, width: '100%', alignSelf: 'center', gap: space.lg, paddingTop: space.sm },
+  // Only as tall as its content, so that a short page also reports what grows in it.
+  column: { width: '100%', alignSelf: 'center', gap: space.lg, paddingTop: space.sm },
 });

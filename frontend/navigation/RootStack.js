@@ -11,6 +11,7 @@ import { Header } from './Header';
 import { linkingFor, navigationRef } from './links';
 import { RoleTabs } from './RoleTabs';
 import { routesFor, setUpRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 import { isTab } from './tabs';
 
 const Stack = createStackNavigator();
@@ -31,7 +32,7 @@ const screenFor = ({ name, getId, title, component }) => (
 function SetUpStack({ step }) {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={documentTitle}>
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
         <Stack.Screen name="SetUp" component={SetUpScreen} options={{ title: step.title }} />
         {setUpRoutes().map(screenFor)}
       </Stack.Navigator>
@@ -50,7 +51,7 @@ function MainStack({ role }) {
       documentTitle={documentTitle}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={RoleTabs} options={{ headerShown: false }} />
         {routesFor(role)
           .filter(({ name }) => !isTab(role, name))

@@ -7,6 +7,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { peopleOn } from '../../testing/people.js';
 import { App } from '../App';
 import { useLiveStatus } from '../services/pushChannel';
@@ -50,10 +51,20 @@ export function setAppState(state) {
   act(() => phone.appStateListeners.forEach((listener) => listener(state)));
 }
 
-// The last match is the topmost: a dialog's button before the one that opened it.
-export async function tap(name, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-}
+const takesTaps = (view) =>
+  !view ||
+  (StyleSheet.flatten(view.props.style)?.pointerEvents !== 'none' && takesTaps(view.parent));
+
+// Waits, as a person does, until the control has settled. By default it is the last match, which
+// is the topmost: a dialog's button before the one that opened it.
+export const findSettled = (name, role = 'button', at = -1) =>
+  waitFor(() => {
+    const control = screen.getAllByRole(role, { name }).at(at);
+    if (!takesTaps(control)) throw new Error(`"${name}" still ignores taps.`);
+    return control;
+  });
+
+export const tap = async (...control) => fireEvent.press(await findSettled(...control));
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -8,9 +8,11 @@ export function AcknowledgeButton({ alert }) {
   return (
     <ActionButton
       key={alert.id}
+      subject={`${alert.raisedAt} ${alert.valueText}`}
       variant="outlined"
       icon="check"
       label={isDoctor ? 'Acknowledge' : 'I have read this'}
+      outcome={{ icon: 'done-all', label: isDoctor ? 'Acknowledged' : 'Marked as read' }}
       action={() => acknowledgeAlert(alert)}
     />
   );

@@ -7,6 +7,7 @@ export function HideButton({ target, label = 'Hide now' }) {
       variant="danger"
       icon="visibility-off"
       label={label}
+      outcome={{ icon: 'visibility-off', label: 'Post hidden' }}
       action={() => decideOnPost(target, true)}
     />
   );

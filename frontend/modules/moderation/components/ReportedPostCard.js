@@ -11,20 +11,26 @@ import { formatMoment } from '../../../services/dates';
 import { decideOnPost } from '../../../services/moderation';
 import { HideButton } from './HideButton';
 
+const CLOSED = { icon: 'done-all', label: 'Reports closed' };
+const RESTORED = { icon: 'visibility', label: 'Post restored' };
+const KEPT = { icon: 'visibility', label: 'Post stays shown' };
+
 function Decisions({ report }) {
   const { post, state } = report;
-  const show = (label) => (
+  const show = (label, outcome) => (
     <ActionButton
       variant="outlined"
       icon="check"
       label={label}
+      outcome={outcome}
       action={() => decideOnPost(report, false)}
     />
   );
-  if (!post) return state === 'open' && show('Close the reports');
+  if (!post) return state === 'open' && show('Close the reports', CLOSED);
   return (
     <Grid maxColumns={state === 'open' ? 2 : 1} minWidth={170}>
-      {(state === 'open' || post.hidden) && show(post.hidden ? 'Restore' : 'Keep shown')}
+      {(state === 'open' || post.hidden) &&
+        (post.hidden ? show('Restore', RESTORED) : show('Keep shown', KEPT))}
       {(state === 'open' || !post.hidden) && (
         <HideButton target={report} label={post.hidden ? 'Keep hidden' : 'Hide now'} />
       )}

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
+import { useSteadyRows } from '../../../components/taps/useSteadyRows';
 import { Text } from '../../../components/Text';
 import { useGo } from '../../../navigation/useGo';
 import { openAlertsQuery } from '../../../services/alerts';
@@ -14,6 +15,11 @@ export function OpenAlerts({ limit, patientId, folded }) {
   const go = useGo();
   const openAll = () => go.to('Alerts', { patientId });
   const total = query.data?.total ?? 0;
+  const rows = useSteadyRows({
+    query,
+    items: query.data?.items ?? [],
+    renderItem: (alert) => <AlertCard alert={alert} named={!patientId} />,
+  });
   return (
     <>
       <Row wrap spread>
@@ -24,10 +30,8 @@ export function OpenAlerts({ limit, patientId, folded }) {
         {({ items }) =>
           !folded && (
             <>
-              {items.map((alert) => (
-                <AlertCard key={alert.id} alert={alert} named={!patientId} />
-              ))}
-              {total === 0 && <Notice icon="done-all" message="No open alerts." />}
+              {rows.map(({ view }) => view)}
+              {rows.length === 0 && <Notice icon="done-all" message="No open alerts." />}
               {total > items.length && (
                 <Button
                   variant="outlined"
