@@ -27,6 +27,7 @@ async function twoOpenAlerts() {
 async function apply(doctor) {
   const applicant = await people.patient();
   await applicant.must.post('/adviser-applications', { doctorId: doctor.id, message: 'Hello' });
+  return applicant;
 }
 
 // The second tap comes 300 ms after the first has had its reply and the list has come back.
@@ -201,6 +202,7 @@ test('a dialog ignores a second tap or Enter, and so does the page that it uncov
   await finger.until(dialog);
   await finger.wait(300);
   await finger.tap(await middleOf(button(dialog, 'Decline')));
+  await finger.tap(await middleOf(button(dialog, 'Cancel')));
   await button(dialog, 'Decline').press('Enter');
   await finger.wait(300);
 
@@ -212,6 +214,21 @@ test('a dialog ignores a second tap or Enter, and so does the page that it uncov
   await finger.lift();
   await untilTappable(accept);
   expect(await applicants(doctor)).toHaveLength(1);
+});
+
+test('a screen uncovered by going back ignores a tap for a moment', async ({ open }) => {
+  const { doctor } = await boundPair(people);
+  const page = await open(doctor, '/patients', TOUCH);
+  const all = button(page, 'All alerts');
+  await all.click();
+  const finger = await fingerOn(page, button(page, 'Back'));
+  await finger.tap();
+  await finger.until(all);
+  await finger.wait(300);
+  await finger.tap(await middleOf(all));
+  await finger.lift();
+  await untilTappable(all);
+  await expect(page).toHaveURL(/patients$/);
 });
 
 test('a decided card keeps its place with its outcome, and the next can be decided at once', async ({
@@ -269,4 +286,26 @@ test('a card that leaves because access ended names no outcome and keeps no data
   expect((await refused).ok()).toBe(false);
   expect(await page.getByText('Acknowledged').count()).toBe(0);
   await expect(text(page, 'No open alerts.')).toBeVisible();
+});
+
+test('a button that slides under the finger as the end of the page leaves ignores the tap', async ({
+  open,
+}) => {
+  const doctor = await people.doctor();
+  const asking = [];
+  for (let count = 0; count < 5; count += 1) asking.push(await apply(doctor));
+  const page = await open(doctor, '/patients', TOUCH);
+  const accepts = button(page, 'Accept');
+  await expect(accepts).toHaveCount(5);
+  await text(page, 'No patients yet').evaluate((end) => end.scrollIntoView());
+  const finger = await fingerOn(page, accepts.last());
+  const last = (await applicants(doctor)).at(-1);
+  const leaver = asking.find(({ id }) => id === last.patientId);
+  await leaver.must.post(`/adviser-applications/${last.id}/withdraw`);
+  await finger.until({ isVisible: async () => (await accepts.count()) === 4 });
+  await finger.wait(400);
+  await finger.tap();
+  await finger.lift();
+  await untilTappable(accepts.last());
+  expect(await applicants(doctor)).toHaveLength(4);
 });

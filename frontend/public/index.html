@@ -31,6 +31,10 @@
         outline: 3px solid #1b4d3e;
         outline-offset: 2px;
       }
+      /* See components/taps/useSettling.js. */
+      body [data-settling] * {
+        pointer-events: none !important;
+      }
     </style>
   </head>
   <body>

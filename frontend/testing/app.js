@@ -55,16 +55,17 @@ const takesTaps = (view) =>
   !view ||
   (StyleSheet.flatten(view.props.style)?.pointerEvents !== 'none' && takesTaps(view.parent));
 
-// Waits, as a person does, until the control has settled. By default it is the last match, which
-// is the topmost: a dialog's button before the one that opened it.
-export const findSettled = (name, role = 'button', at = -1) =>
-  waitFor(() => {
-    const control = screen.getAllByRole(role, { name }).at(at);
-    if (!takesTaps(control)) throw new Error(`"${name}" still ignores taps.`);
-    return control;
-  });
+// By default the last match, which is the topmost: a dialog's button before the one that opened it.
+function getSettled(name, role = 'button', at = -1) {
+  const control = screen.getAllByRole(role, { name }).at(at);
+  if (!takesTaps(control)) throw new Error(`"${name}" still ignores taps.`);
+  return control;
+}
 
-export const tap = async (...control) => fireEvent.press(await findSettled(...control));
+export const findSettled = (...control) => waitFor(() => getSettled(...control));
+
+// Waits, as a person does, until the control has settled.
+export const tap = (...control) => waitFor(() => void fireEvent.press(getSettled(...control)));
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

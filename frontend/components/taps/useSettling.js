@@ -34,6 +34,8 @@ export function useSettlingInPlace(ms, subject) {
 export const ignoreTapsWhile = (settling, style) => ({
   // Otherwise a phone makes and drops the view at each change, and moves its children.
   collapsable: false,
+  // In a browser a child can take pointer events back, as tabs do. public/index.html forbids it.
+  dataSet: settling ? { settling } : undefined,
   style: [style, settling && styles.inert],
 });
 
