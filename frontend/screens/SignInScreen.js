@@ -36,7 +36,7 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { justifyContent: 'center', paddingTop: space.xl, gap: space.xl },
+  content: { flexGrow: 1, justifyContent: 'center', paddingTop: space.xl, gap: space.xl },
   brand: { alignItems: 'center' },
   logo: { width: 96, height: 96, borderRadius: radius.pill },
 });

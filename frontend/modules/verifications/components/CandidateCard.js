@@ -48,6 +48,8 @@ function NewDetails({ doctor }) {
           icon="check"
           label="Approve"
           ask={{ title: `Approve ${newDisplayName}?`, message: 'Patients will see these details.' }}
+          subject={doctor.submittedAt}
+          outcome={{ icon: 'verified-user', label: 'New details approved' }}
           action={() => decideVerification(doctor, { state: 'verified', about: 'newDetails' })}
         />
         <Reject doctor={doctor} about="newDetails" label="Reject" />
@@ -86,6 +88,8 @@ export function CandidateCard({ doctor }) {
               message:
                 'Check that the licence is theirs. Patients will be able to share their records with them.',
             }}
+            subject={doctor.submittedAt}
+            outcome={BADGES.verified}
             action={() => decideVerification(doctor, { state: 'verified', about: 'doctor' })}
           />
         )}

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { TextField } from '../../../components/form/TextField';
+import { useDecision } from '../../../components/taps/useDecision';
 import { Text } from '../../../components/Text';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { decideVerification } from '../../../services/verifications';
@@ -13,12 +14,20 @@ const CONSEQUENCES = {
   verified:
     'This doctor will lose any patients they supervise, and stop getting their alerts. The patients will be told.',
 };
+const OUTCOMES = {
+  doctor: { icon: 'gpp-bad', label: 'Rejected' },
+  newDetails: { icon: 'block', label: 'New details rejected' },
+};
 
 export function RejectionDialog({ doctor, about, label, onClose }) {
+  const decide = useDecision();
   const form = useSaveForm({
     defaultValues: { reason: '' },
     validate: validateRejection,
-    save: ({ reason }) => decideVerification(doctor, { state: 'rejected', about, reason }),
+    save: ({ reason }) =>
+      decide(OUTCOMES[about], () =>
+        decideVerification(doctor, { state: 'rejected', about, reason }),
+      ),
     onSaved: onClose,
   });
   return (
