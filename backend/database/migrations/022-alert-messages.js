@@ -113,6 +113,8 @@ export async function up(db) {
   await whereSet('alertsOwedAMessage', 'alerts', 'messageDueAt').execute();
   await index('pastResultsOfPatient', 'alerts', ['patientId', 'raisedCurrent']).execute();
   await index('alertPrioritiesOfPatient', 'alerts', ['patientId', 'priority']).execute();
-  await whereSet('doctorsWithNewDetails', 'doctorProfiles', 'newDisplayName').execute();
+  await index('doctorsWaiting', 'doctorProfiles', ['submittedAt', 'userId'])
+    .where(sql`"verifyState" = 'pending' or "newDisplayName" is not null`)
+    .execute();
   await whereSet('unreachableDoctors', 'doctorProfiles', 'unreachableSince').execute();
 }

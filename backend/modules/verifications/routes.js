@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { validateRejection, withNewDetails } from '../../../domain/accounts.js';
 import { containsWords, paginate } from '../../database/queries.js';
@@ -32,7 +33,8 @@ const decisionBody = z.object({
 });
 
 const QUEUES = {
-  pending: (eb) => eb('verifyState', '=', 'pending').or('newDisplayName', 'is not', null),
+  // Written out, so that it matches its index.
+  pending: sql`("verifyState" = 'pending' or "newDisplayName" is not null)`,
   verified: (eb) => eb('verifyState', '=', 'verified'),
   rejected: (eb) => eb('verifyState', '=', 'rejected'),
   unreachable: (eb) => eb('verifyState', '=', 'verified').and('unreachableSince', 'is not', null),

@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { memo, useCallback, useEffect, useLayoutEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { OutcomeCard } from './OutcomeCard';
 import { DecideInRow } from './useDecision';
@@ -49,14 +49,14 @@ function Row({ id, Card, props, hold, release, gone, behind }) {
   }, [read, behind, end]);
   useEffect(() => () => release(id), [id, release]);
 
+  // Settling must not draw the card again.
+  const card = useMemo(() => Card && <Card {...props} />, [Card, props]);
   return (
     <View ref={ref} {...ignoreTapsWhile(settling)}>
       {outcome || gone ? (
         <OutcomeCard outcome={outcome} height={height} />
       ) : (
-        <DecideInRow value={decide}>
-          <Card {...props} />
-        </DecideInRow>
+        <DecideInRow value={decide}>{card}</DecideInRow>
       )}
     </View>
   );

@@ -29,14 +29,19 @@ function slidDown({ page, pageHeight }) {
   return scroller.scrollTop + scroller.clientHeight > page.offsetHeight - SHIFT;
 }
 
+const hasMoved = (before, now) => Math.abs(now.top - before.top) >= SHIFT || slidDown(before);
+
+// A browser skips the layout of a long list's far rows, and measuring each would force it.
+const isLaidOut = (view) => view?.checkVisibility?.({ contentVisibilityAuto: true }) ?? true;
+const FAR_AWAY = { top: Infinity };
+
 function check() {
   checkIsDue = false;
   const known = new Map();
   for (const each of watched) {
     const before = each.place;
-    each.place = placeOf(each.view, known);
-    if (before && (Math.abs(each.place.top - before.top) >= SHIFT || slidDown(before)))
-      each.onMove();
+    each.place = isLaidOut(each.view) ? placeOf(each.view, known) : FAR_AWAY;
+    if (before && each.place !== FAR_AWAY && hasMoved(before, each.place)) each.onMove();
   }
 }
 
