@@ -2,6 +2,7 @@ import { clinic } from '../backend/test/support/clinic.js';
 import { signedInContext } from '../testing/browserSession.js';
 import { boundPair, highPressure, potassiumReport } from '../testing/criticalValues.js';
 import { addReport, labItem } from '../testing/labs.js';
+import { hoursAgo, vital } from '../testing/readings.js';
 import { expectAccessible, expectNothingClipped, squeeze } from './support/access.js';
 import { answerDialog, button, expect, field, people, test, text } from './support/app.js';
 import { logReading } from './support/vitals.js';
@@ -64,6 +65,22 @@ test('a correction reaches the server when the first value’s reply was lost', 
   await button(page, 'Save reading').click();
   await expect(text(page, 'can see this change')).toBeVisible();
   expect((await patient.must.get('/vitals')).items).toMatchObject([{ systolic: 120 }]);
+});
+
+test('the server’s alert stands while the phone, knowing less, still waits for its reply', async ({
+  open,
+}) => {
+  const { patient } = await boundPair(people);
+  const page = await open(patient, '/health');
+  await page.route(/\/vitals(\/latest|\?.*)?$/, async (route) => {
+    if (route.request().method() === 'POST') await route.fetch();
+    await route.abort();
+  });
+  await patient.must.post('/vitals', vital('weight', 70, hoursAgo(5)));
+  await logReading(page, 'weight', { Weight: '73' });
+  await expect(text(page, 'up 3 kg')).toBeVisible();
+  await expect(text(page, 'Waiting to send')).toBeVisible();
+  await expect(text(page, SEEK_CARE)).toBeVisible();
 });
 
 test('a doctor’s new name waits for a moderator, while they stay verified', async ({ open }) => {

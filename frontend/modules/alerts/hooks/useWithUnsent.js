@@ -31,7 +31,9 @@ function alertOf({ id, state, meta: { reading, assessment } }) {
 function afterEntry(alert, entry) {
   if (!entry || entry.state === 'failed' || isWithdrawn(alert)) return [alert];
   const { reading } = entry.meta;
-  if (isCritical(entry)) return alert.valueText === formatVital(reading) ? [alert] : [];
+  // The server has judged this very value, with more history than the phone may hold.
+  if (!reading.deleted && alert.valueText === formatVital(reading)) return [alert];
+  if (isCritical(entry)) return [];
   const marks = reading.deleted
     ? { sourceDeleted: true }
     : { valueCorrected: true, correctedValue: formatVital(reading) };
