@@ -1,5 +1,6 @@
 import { bp, hoursAgo, vital } from '../testing/readings.js';
 import { answerDialog, button, choose, expect, field, people, test, text } from './support/app.js';
+import { untilTappable } from './support/finger.js';
 import { logReading, readingCards, storedReadings } from './support/vitals.js';
 
 async function patientWith(readings) {
@@ -94,6 +95,8 @@ test('a critical point has its own shape, and a tap shows a point’s value', as
   await expect(readout).toContainText('72 bpm');
   await expect(page.getByTestId('chart-point-0')).toHaveCount(3);
 
+  // A forced tap does not wait for the new screen to take taps.
+  await untilTappable(button(page, 'Earlier point'));
   await page.getByTestId('chart-critical-0').tap({ force: true });
   await expect(readout).toContainText(/135 bpm.*Critical/);
   await button(page, 'Earlier point').click();
