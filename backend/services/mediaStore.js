@@ -69,7 +69,9 @@ export function createMediaStore(app) {
       const part = request.isMultipart() && (await request.file(options));
       if (!part) throw invalid({ file: 'Choose a file to send.' });
       const output = writeThrough(path);
-      await pipeline(part.file, output);
+      // A failed pipeline ends before the file is open, and removing it then would leave it behind.
+      const closed = new Promise((resolve) => output.once('close', resolve));
+      await pipeline(part.file, output).finally(() => closed);
       if (part.file.truncated) throw tooLarge(maxBytes);
       return { path, name: cleanName(part.filename), size: output.bytesWritten };
     } catch (error) {
