@@ -21,6 +21,9 @@ function inTurn(relay, relayTimeoutMs) {
   function pauseIfBusy({ pauseMs }) {
     if (!pauseMs || resumption) return;
     queue.pause();
+    // One at a time from here, so that the backlog cannot beat what is urgent to a scarce place.
+    queue.concurrency = 1;
+    queue.onIdle().then(() => (queue.concurrency = AT_ONCE));
     resumption = sleep(Math.min(pauseMs, LONGEST_PAUSE_MS)).then(() => {
       resumption = null;
       queue.start();

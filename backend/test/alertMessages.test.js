@@ -34,7 +34,7 @@ test('A doctor with a tab open is mailed an emergency at once, with no name or v
   await doctor.connect();
   const feed = await patient.connect();
   await patient.must.post('/labs', potassiumReport(7.2));
-  const { to, text } = await eventually(() => mail.received[0], 4000);
+  const { to, text } = await eventually(() => mail.received[0]);
   assert.equal(to, doctor.identity);
   assert.match(text, /Subject: .*emergency[^]*It is an emergency/);
   assert.doesNotMatch(text, /Mei|Chen|7\.2|otassium/);
@@ -140,7 +140,7 @@ test('A new adviser is notified and mailed about an open emergency, but not whil
   await second.must.post(`/adviser-applications/${id}/accept`);
   const { notification } = await feed.next('alert');
   assert.equal(notification.body, 'Mei Chen: Potassium 6.9 mmol/L');
-  const { to, text } = await eventually(() => mail.received[1], 4000);
+  const { to, text } = await eventually(() => mail.received[1]);
   assert.deepEqual([to, /emergency/.test(text)], [second.identity, true]);
 });
 
