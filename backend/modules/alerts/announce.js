@@ -10,7 +10,7 @@ import { alert as alertSchema, presentAlert } from './schemas.js';
 import { ALERT_READS, alertsOf, changeAlert } from './store.js';
 
 const MOST_NAMED = 10;
-const HISTORY_KIND = 'oldResults';
+export const HISTORY_KIND = 'oldResults';
 
 const byUrgency = (alerts) => alerts.toSorted((a, b) => rankOf(b) - rankOf(a));
 

@@ -27,7 +27,7 @@ export const described = (query) =>
     ]);
 
 // History that turned out not to be critical leaves nothing to tell.
-export const unseenByPatient = (eb) =>
+const unseenByPatient = (eb) =>
   eb('patientAckAt', 'is', null).and(
     eb('history', '=', 0).or(eb.and({ valueCorrected: 0, sourceDeleted: 0 })),
   );

@@ -1,5 +1,6 @@
-// Every change of an alert goes through here, under the patient's lock, so that the columns which
-// follow from the others always do.
+// An alert's state and marks change through here, under the patient's lock, so that the columns
+// which follow from them always do. Updates in bulk touch only what no derived column depends on,
+// or set it themselves.
 import { sql } from 'kysely';
 import { awaitsAdviser, priorityOf, rankOf } from '../../../domain/alerts.js';
 import { emit } from '../../database/transaction.js';

@@ -2,6 +2,7 @@ import { nowIso } from '../../database/queries.js';
 import { lock } from '../../database/transaction.js';
 import { publish } from '../../services/liveFeed.js';
 import { findPatient } from '../accounts/queries.js';
+import { HISTORY_KIND } from '../alerts/announce.js';
 import { handOverAlerts } from '../alerts/handOver.js';
 import { notify } from '../notifications/notify.js';
 import { findApplication, follow, openApplicationsOf } from './queries.js';
@@ -58,7 +59,7 @@ async function removeAccess(trx, { patientId, doctorId }) {
     .deleteFrom('notifications')
     .where('aboutUserId', '=', patientId)
     .where('userId', '=', doctorId)
-    .where('kind', 'in', ['alert', 'oldResults', 'medication'])
+    .where('kind', 'in', ['alert', HISTORY_KIND, 'medication'])
     .execute();
   const refresh = ['notifications', ...BINDING_READS];
   publish(trx, [doctorId], { type: 'changed', forgetPatient: patientId, refresh });
